@@ -1,0 +1,4 @@
+paths:
+components:
+  schemas:
+    Resource: { type: string, enum: [me, shiftState, entries, hours, requests, notifications, onsite, members, sites, schedule, payroll] }

@@ -1,0 +1,16 @@
+package: api
+output: internal/api/api.gen.go
+generate:
+  models: true
+  std-http-server: true
+  strict-server: true
+  embedded-spec: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  skip-prune: true
+  type-mapping:
+    string:
+      formats:
+        date: { type: calendar.Date, import: arrivo/internal/calendar }

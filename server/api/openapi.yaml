@@ -1,0 +1,817 @@
+openapi: 3.0.3
+info:
+  title: Arrivo
+  version: 0.1.0
+  description: |
+    The API of the Arrivo time clock. Every operation needs a session unless its `security` is empty.
+    `x-role` names the lowest role that may call an operation: `manager` or `admin`.
+    Errors are `application/problem+json` with a stable `code`.
+security:
+  - session: []
+paths:
+  /healthz:
+    get:
+      operationId: getLiveness
+      summary: Reports that the process is running.
+      security: []
+      responses:
+        '204': { description: The process is running. }
+        default: { $ref: '#/components/responses/Problem' }
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Reports that the database is reachable.
+      security: []
+      responses:
+        '204': { description: The database is reachable. }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/code/request:
+    post:
+      operationId: requestSignInCode
+      summary: Emails a sign-in code.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SignInCodeRequest' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/code/verify:
+    post:
+      operationId: verifySignInCode
+      summary: Exchanges a sign-in code for a session.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SignInCodeVerification' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SignInResult' }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      summary: Revokes the caller's session.
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Problem' }
+  /invitations:
+    post:
+      operationId: createInvitation
+      summary: Invites a person by email.
+      x-role: manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/InvitationInput' }
+      responses:
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Invitation' }
+        default: { $ref: '#/components/responses/Problem' }
+  /entries:
+    get:
+      operationId: listEntries
+      summary: Lists the entries of inclusive work dates.
+      parameters:
+        - { name: from, in: query, required: true, schema: { type: string, format: date } }
+        - { name: to, in: query, required: true, schema: { type: string, format: date } }
+        - { $ref: '#/components/parameters/MemberId' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TimeEntryList' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createEntry
+      summary: Adds an entry for a member.
+      x-role: manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/EntryInput' }
+      responses:
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TimeEntry' }
+        default: { $ref: '#/components/responses/Problem' }
+  /corrections:
+    post:
+      operationId: createCorrection
+      summary: Asks for a correction.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CorrectionInput' }
+      responses:
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CorrectionRequest' }
+        default: { $ref: '#/components/responses/Problem' }
+  /hours:
+    get:
+      operationId: getHours
+      summary: Returns the totals of the week or pay period that holds a date.
+      parameters:
+        - { name: range, in: query, required: true, schema: { $ref: '#/components/schemas/HoursRange' } }
+        - { name: date, in: query, required: true, schema: { type: string, format: date } }
+        - { $ref: '#/components/parameters/MemberId' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Hours' }
+        default: { $ref: '#/components/responses/Problem' }
+  /periods/confirm:
+    post:
+      operationId: confirmPeriod
+      summary: Confirms the caller's hours for payroll.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PeriodConfirmationInput' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PeriodConfirmation' }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/shift-state:
+    get:
+      operationId: getShiftState
+      summary: Returns all that the phone needs to clock the caller offline.
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShiftState' }
+        default: { $ref: '#/components/responses/Problem' }
+  /punches:
+    post:
+      operationId: submitPunches
+      summary: Applies a batch of punches in order.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PunchBatch' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PunchBatchResult' }
+        default: { $ref: '#/components/responses/Problem' }
+  /time-off:
+    post:
+      operationId: createTimeOff
+      summary: Asks for time off.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TimeOffInput' }
+      responses:
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TimeOffRequest' }
+        default: { $ref: '#/components/responses/Problem' }
+  /me:
+    get:
+      operationId: getMe
+      summary: Returns the caller and their organization.
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Me' }
+        default: { $ref: '#/components/responses/Problem' }
+    patch:
+      operationId: updateMe
+      summary: Changes the caller's own profile.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MeUpdate' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Me' }
+        default: { $ref: '#/components/responses/Problem' }
+  /sites:
+    get:
+      operationId: listSites
+      summary: Lists the organization's sites for a manager, and the assigned sites for staff.
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SiteList' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createSite
+      summary: Creates a site.
+      x-role: manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SiteInput' }
+      responses:
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Site' }
+        default: { $ref: '#/components/responses/Problem' }
+  /members/{id}:
+    get:
+      operationId: getMember
+      summary: Returns a member.
+      x-role: manager
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Member' }
+        default: { $ref: '#/components/responses/Problem' }
+    patch:
+      operationId: updateMember
+      summary: Changes a member.
+      x-role: manager
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MemberUpdate' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Member' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: removeMember
+      summary: Removes a member. Their hours stay.
+      x-role: manager
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Problem' }
+  /members/{id}/schedule:
+    put:
+      operationId: replaceSchedule
+      summary: Replaces a member's schedule.
+      x-role: manager
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Schedule' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Schedule' }
+        default: { $ref: '#/components/responses/Problem' }
+  /organization:
+    patch:
+      operationId: updateOrganization
+      summary: Changes settings.
+      x-role: admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/OrganizationUpdate' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Organization' }
+        default: { $ref: '#/components/responses/Problem' }
+components:
+  securitySchemes:
+    session: { type: http, scheme: bearer, bearerFormat: JWT }
+  parameters:
+    Id: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    MemberId:
+      name: memberId
+      in: query
+      description: Defaults to the caller. Only a manager may name another member.
+      schema: { type: string, format: uuid }
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema: { type: string, maxLength: 500 }
+  responses:
+    Problem:
+      description: The request failed.
+      content:
+        application/problem+json:
+          schema: { $ref: '#/components/schemas/Problem' }
+  schemas:
+    Problem:
+      type: object
+      required: [status, code, title, detail]
+      properties:
+        status: { type: integer }
+        code: { type: string, description: Stable snake_case identifier. }
+        title: { type: string }
+        detail: { type: string }
+        errors: { type: array, items: { $ref: '#/components/schemas/FieldError' } }
+      additionalProperties: true
+    FieldError:
+      type: object
+      required: [field, code, detail]
+      properties:
+        field: { type: string, description: 'Dotted path of the field, such as `days.0.start`.' }
+        code: { type: string }
+        detail: { type: string }
+    Latitude: { type: number, format: double, minimum: -90, maximum: 90 }
+    Longitude: { type: number, format: double, minimum: -180, maximum: 180 }
+    RadiusM: { type: integer, minimum: 50, maximum: 500 }
+    TimeOfDay: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
+    Language: { type: string, enum: [en, es] }
+    DateRange:
+      type: object
+      description: Both dates are inclusive.
+      required: [startDate, endDate]
+      properties:
+        startDate: { type: string, format: date }
+        endDate: { type: string, format: date }
+    SignInCodeRequest:
+      type: object
+      required: [email]
+      properties:
+        email: { type: string, maxLength: 320 }
+    SignInCodeVerification:
+      type: object
+      required: [email, code]
+      properties:
+        email: { type: string, maxLength: 320 }
+        code: { type: string, pattern: '^[0-9]{6}$' }
+        organizationId: { type: string, format: uuid }
+        deviceId: { type: string, maxLength: 100 }
+        deviceName: { type: string, maxLength: 100 }
+    SignInResult:
+      type: object
+      required: [token, member, organization]
+      properties:
+        token: { type: string }
+        member: { $ref: '#/components/schemas/Member' }
+        organization: { $ref: '#/components/schemas/Organization' }
+    InvitationInput:
+      type: object
+      required: [email, role]
+      properties:
+        email: { type: string, maxLength: 320 }
+        role: { $ref: '#/components/schemas/Role' }
+        displayName: { type: string, maxLength: 100 }
+        siteIds: { type: array, items: { type: string, format: uuid }, maxItems: 1000 }
+    InvitationStatus: { type: string, enum: [pending, accepted, expired, revoked] }
+    Invitation:
+      type: object
+      required: [id, orgId, memberId, email, role, expiresAt, status]
+      properties:
+        id: { type: string, format: uuid }
+        orgId: { type: string, format: uuid }
+        memberId: { type: string, format: uuid }
+        email: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        invitedBy: { type: string, format: uuid }
+        expiresAt: { type: string, format: date-time }
+        status: { $ref: '#/components/schemas/InvitationStatus' }
+    BreakInput:
+      type: object
+      required: [start, end]
+      properties:
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+    EntryInput:
+      type: object
+      required: [id, memberId, start, end, reason]
+      properties:
+        id: { type: string, format: uuid }
+        memberId: { type: string, format: uuid }
+        siteId: { type: string, format: uuid }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        breaks: { type: array, items: { $ref: '#/components/schemas/BreakInput' }, maxItems: 50 }
+        reason: { type: string, minLength: 5, maxLength: 500 }
+    EntrySnapshot:
+      type: object
+      description: An entry's times at one moment.
+      required: [start, workDate, state, breaks, unpaidBreakMinutes, workedMinutes]
+      properties:
+        siteId: { type: string, format: uuid }
+        siteName: { type: string }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        workDate: { type: string, format: date }
+        state: { $ref: '#/components/schemas/EntryState' }
+        breaks: { type: array, items: { $ref: '#/components/schemas/BreakInput' } }
+        unpaidBreakMinutes: { type: integer }
+        workedMinutes: { type: integer }
+    CorrectionInput:
+      type: object
+      required: [id, proposedStart, proposedEnd, proposedBreaksMin, reason]
+      properties:
+        id: { type: string, format: uuid }
+        timeEntryId: { type: string, format: uuid }
+        siteId: { type: string, format: uuid }
+        isVoid: { type: boolean }
+        proposedStart: { type: string, format: date-time }
+        proposedEnd: { type: string, format: date-time }
+        proposedBreaksMin: { type: integer, minimum: 0, maximum: 1440 }
+        proposedBreaks: { type: array, items: { $ref: '#/components/schemas/BreakInput' }, maxItems: 50 }
+        reason: { type: string, minLength: 5, maxLength: 500 }
+    CorrectionRequest:
+      type: object
+      required: [kind, id, memberId, memberName, isVoid, proposedStart, proposedEnd, proposedWorkDate, proposedBreaksMin, proposedWorkedMinutes, reason, state, createdAt]
+      properties:
+        kind: { type: string, enum: [correction] }
+        id: { type: string, format: uuid }
+        memberId: { type: string, format: uuid }
+        memberName: { type: string }
+        timeEntryId: { type: string, format: uuid }
+        siteId: { type: string, format: uuid }
+        siteName: { type: string }
+        isVoid: { type: boolean }
+        proposedStart: { type: string, format: date-time }
+        proposedEnd: { type: string, format: date-time }
+        proposedWorkDate: { type: string, format: date }
+        proposedBreaksMin: { type: integer }
+        proposedBreaks: { type: array, items: { $ref: '#/components/schemas/BreakInput' } }
+        proposedWorkedMinutes: { type: integer }
+        recorded: { $ref: '#/components/schemas/EntrySnapshot' }
+        scheduledStart: { type: string, format: date-time }
+        scheduledEnd: { type: string, format: date-time }
+        reason: { type: string }
+        state: { $ref: '#/components/schemas/RequestState' }
+        deciderId: { type: string, format: uuid }
+        deciderName: { type: string }
+        decisionNote: { type: string }
+        decidedAt: { type: string, format: date-time }
+        createdAt: { type: string, format: date-time }
+    Resource: { type: string, enum: [me, shiftState, entries, hours, requests, notifications, onsite, members, sites, schedule, payroll] }
+    HoursRange: { type: string, enum: [week, period] }
+    ConfirmBlockReason: { type: string, enum: [period_not_ended, open_entry, missing_clock_out, pending_correction] }
+    HoursDay:
+      type: object
+      required: [date, workedMinutes, regularMinutes, overtimeMinutes, doubleTimeMinutes, scheduledMinutes]
+      properties:
+        date: { type: string, format: date }
+        workedMinutes: { type: integer }
+        regularMinutes: { type: integer }
+        overtimeMinutes: { type: integer }
+        doubleTimeMinutes: { type: integer }
+        scheduledMinutes: { type: integer }
+        timeOffType: { $ref: '#/components/schemas/TimeOffType' }
+    Hours:
+      type: object
+      required: [startDate, endDate, totalMinutes, regularMinutes, overtimeMinutes, doubleTimeMinutes, scheduledMinutes, days]
+      properties:
+        startDate: { type: string, format: date }
+        endDate: { type: string, format: date }
+        totalMinutes: { type: integer }
+        regularMinutes: { type: integer }
+        overtimeMinutes: { type: integer }
+        doubleTimeMinutes: { type: integer }
+        scheduledMinutes: { type: integer }
+        days: { type: array, items: { $ref: '#/components/schemas/HoursDay' } }
+        confirmation: { $ref: '#/components/schemas/PeriodConfirmation' }
+        confirmBlockReason: { $ref: '#/components/schemas/ConfirmBlockReason' }
+        confirmBlockDate: { type: string, format: date, description: Work date of the entry or correction that blocks confirmation. }
+        isClosed: { type: boolean, description: Whether payroll has closed the period. }
+    PeriodConfirmationInput:
+      type: object
+      required: [periodStart, totalMinutes]
+      properties:
+        periodStart: { type: string, format: date }
+        totalMinutes: { type: integer, minimum: 0, maximum: 100000 }
+    PeriodConfirmation:
+      type: object
+      required: [id, memberId, periodStart, periodEnd, totalMinutes, confirmedAt]
+      properties:
+        id: { type: string, format: uuid }
+        memberId: { type: string, format: uuid }
+        periodStart: { type: string, format: date }
+        periodEnd: { type: string, format: date }
+        totalMinutes: { type: integer }
+        confirmedAt: { type: string, format: date-time }
+    PunchKind: { type: string, enum: [in, out, breakStart, breakEnd, undo] }
+    PunchTrigger: { type: string, enum: [geofence, manual] }
+    PunchStatus: { type: string, enum: [applied, duplicate, conflict, rejected] }
+    Punch:
+      type: object
+      required: [deviceEventId, kind, at, trigger]
+      properties:
+        deviceEventId: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/PunchKind' }
+        at: { type: string, format: date-time }
+        trigger: { $ref: '#/components/schemas/PunchTrigger' }
+        siteId: { type: string, format: uuid }
+        targetEventId: { type: string, format: uuid }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        accuracyM: { type: number, format: double, minimum: 0 }
+        isMocked: { type: boolean }
+    PunchBatch:
+      type: object
+      required: [deviceId, sentAt, punches]
+      properties:
+        deviceId: { type: string, minLength: 1, maxLength: 100 }
+        sentAt: { type: string, format: date-time }
+        punches: { type: array, items: { $ref: '#/components/schemas/Punch' }, maxItems: 500 }
+    PunchResult:
+      type: object
+      required: [deviceEventId, status]
+      properties:
+        deviceEventId: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/PunchStatus' }
+        code: { type: string }
+        timeEntryId: { type: string, format: uuid }
+    PunchBatchResult:
+      type: object
+      required: [results, entries]
+      properties:
+        results: { type: array, items: { $ref: '#/components/schemas/PunchResult' } }
+        entries: { type: array, items: { $ref: '#/components/schemas/TimeEntry' } }
+    MonitoringWindow:
+      type: object
+      required: [start, end, shiftStart, shiftEnd, workDate, dayStart, dayEnd]
+      properties:
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        shiftStart: { type: string, format: date-time }
+        shiftEnd: { type: string, format: date-time }
+        siteId: { type: string, format: uuid }
+        workDate: { type: string, format: date }
+        dayStart: { type: string, format: date-time, description: Start of workDate in the organization time zone. }
+        dayEnd: { type: string, format: date-time, description: Start of the next date. }
+    ShiftState:
+      type: object
+      required: [sites, windows, recentEntries, timezone, undoWindowMin, maxPaidBreakMinutes, serverTime]
+      properties:
+        sites: { type: array, items: { $ref: '#/components/schemas/Site' }, description: The assigned active sites and the open entry's site. }
+        windows: { type: array, items: { $ref: '#/components/schemas/MonitoringWindow' }, description: From yesterday to 14 days ahead. }
+        openEntry: { $ref: '#/components/schemas/TimeEntry' }
+        recentEntries: { type: array, items: { $ref: '#/components/schemas/TimeEntry' }, description: Entries that started in the last 48 hours and are not voided. }
+        timezone: { type: string }
+        undoWindowMin: { type: integer }
+        maxPaidBreakMinutes: { type: integer }
+        serverTime: { type: string, format: date-time }
+    EntrySource: { type: string, enum: [auto, manual, corrected] }
+    EntryState: { type: string, enum: [open, closed, voided] }
+    SyncState: { type: string, enum: [pending, synced, conflict] }
+    EntryFlag: { type: string, enum: [offSite, noLocation, mockLocation, clockSkew, shortEntry, lateExit, duringTimeOff, selfApproved] }
+    Break:
+      type: object
+      required: [id, timeEntryId, start, paid]
+      properties:
+        id: { type: string, format: uuid }
+        timeEntryId: { type: string, format: uuid }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        paid: { type: boolean }
+    EntryConflict:
+      type: object
+      description: Why syncState is `conflict`, with the times that the conflicting punch reported.
+      required: [reason]
+      properties:
+        reason: { type: string, description: Stable snake_case code. }
+        reportedStart: { type: string, format: date-time }
+        reportedEnd: { type: string, format: date-time }
+    PendingExit:
+      type: object
+      description: A geofence `out` in its first 5 minutes. Returned only to the entry's member.
+      required: [deviceEventId, at]
+      properties:
+        deviceEventId: { type: string, format: uuid }
+        at: { type: string, format: date-time }
+    TimeEntry:
+      type: object
+      required: [id, memberId, start, workDate, source, state, syncState, isMissingClockOut, breaks, unpaidBreakMinutes, workedMinutes, flags, version]
+      properties:
+        id: { type: string, format: uuid }
+        memberId: { type: string, format: uuid }
+        siteId: { type: string, format: uuid }
+        siteName: { type: string }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        workDate: { type: string, format: date }
+        source: { $ref: '#/components/schemas/EntrySource' }
+        state: { $ref: '#/components/schemas/EntryState' }
+        syncState: { $ref: '#/components/schemas/SyncState' }
+        isMissingClockOut: { type: boolean }
+        conflict: { $ref: '#/components/schemas/EntryConflict' }
+        pendingExit: { $ref: '#/components/schemas/PendingExit' }
+        breaks: { type: array, items: { $ref: '#/components/schemas/Break' } }
+        unpaidBreakMinutes: { type: integer }
+        workedMinutes: { type: integer, description: 0 unless the state is closed. }
+        flags: { type: array, items: { $ref: '#/components/schemas/EntryFlag' } }
+        clockInLat: { $ref: '#/components/schemas/Latitude' }
+        clockInLng: { $ref: '#/components/schemas/Longitude' }
+        clockInAccuracyM: { type: number, format: double }
+        deviceEventId: { type: string, format: uuid }
+        pendingCorrectionId: { type: string, format: uuid }
+        version: { type: integer }
+    TimeEntryList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/TimeEntry' } }
+        nextCursor: { type: string }
+    RequestState: { type: string, enum: [pending, approved, rejected, withdrawn] }
+    TimeOffType: { type: string, enum: [vacation, sick, unpaid, other] }
+    TimeOffInput:
+      type: object
+      required: [id, startDate, endDate, type]
+      properties:
+        id: { type: string, format: uuid }
+        startDate: { type: string, format: date }
+        endDate: { type: string, format: date }
+        type: { $ref: '#/components/schemas/TimeOffType' }
+        note: { type: string, maxLength: 500 }
+    TimeOffRequest:
+      type: object
+      required: [kind, id, memberId, memberName, startDate, endDate, type, state, createdAt]
+      properties:
+        kind: { type: string, enum: [timeOff] }
+        id: { type: string, format: uuid }
+        memberId: { type: string, format: uuid }
+        memberName: { type: string }
+        startDate: { type: string, format: date }
+        endDate: { type: string, format: date }
+        type: { $ref: '#/components/schemas/TimeOffType' }
+        note: { type: string }
+        state: { $ref: '#/components/schemas/RequestState' }
+        deciderId: { type: string, format: uuid }
+        deciderName: { type: string }
+        decisionNote: { type: string }
+        decidedAt: { type: string, format: date-time }
+        createdAt: { type: string, format: date-time }
+    Role: { type: string, enum: [staff, manager] }
+    MemberStatus: { type: string, enum: [invited, active, removed] }
+    PayPeriodKind: { type: string, enum: [weekly, biweekly, semimonthly, monthly] }
+    OvertimeRule: { type: string, enum: [none, weekly, california] }
+    SiteStatus: { type: string, enum: [active, archived] }
+    Organization:
+      type: object
+      required: [id, name, timezone, payPeriodKind, payPeriodAnchor, weekStartDay, undoWindowMin, maxPaidBreakMinutes, overtimeRule, weeklyOvertimeThresholdMinutes, payrollCompanyCode, regularEarningCode, overtimeEarningCode, doubleTimeEarningCode]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        timezone: { type: string }
+        payPeriodKind: { $ref: '#/components/schemas/PayPeriodKind' }
+        payPeriodAnchor: { type: string, format: date }
+        weekStartDay: { type: integer }
+        undoWindowMin: { type: integer }
+        maxPaidBreakMinutes: { type: integer }
+        overtimeRule: { $ref: '#/components/schemas/OvertimeRule' }
+        weeklyOvertimeThresholdMinutes: { type: integer }
+        payrollCompanyCode: { type: string }
+        regularEarningCode: { type: string }
+        overtimeEarningCode: { type: string }
+        doubleTimeEarningCode: { type: string }
+    OrganizationUpdate:
+      type: object
+      properties:
+        name: { type: string, minLength: 1, maxLength: 100 }
+        timezone: { type: string, maxLength: 100 }
+        payPeriodKind: { $ref: '#/components/schemas/PayPeriodKind' }
+        payPeriodAnchor: { type: string, format: date }
+        weekStartDay: { type: integer, minimum: 0, maximum: 6 }
+        undoWindowMin: { type: integer, minimum: 1, maximum: 60 }
+        maxPaidBreakMinutes: { type: integer, minimum: 0, maximum: 120 }
+        overtimeRule: { $ref: '#/components/schemas/OvertimeRule' }
+        weeklyOvertimeThresholdMinutes: { type: integer, minimum: 60, maximum: 10080 }
+        payrollCompanyCode: { type: string, maxLength: 8 }
+        regularEarningCode: { type: string, maxLength: 20 }
+        overtimeEarningCode: { type: string, maxLength: 20 }
+        doubleTimeEarningCode: { type: string, maxLength: 20 }
+    Member:
+      type: object
+      required: [id, orgId, displayName, firstName, lastName, payrollId, role, isAdmin, isOvertimeExempt, status, language, siteIds, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        orgId: { type: string, format: uuid }
+        authUserId: { type: string, format: uuid, description: Returned only to the member. }
+        email: { type: string, description: Absent after account deletion. }
+        displayName: { type: string }
+        firstName: { type: string }
+        lastName: { type: string }
+        payrollId: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        isAdmin: { type: boolean }
+        isOvertimeExempt: { type: boolean }
+        status: { $ref: '#/components/schemas/MemberStatus' }
+        language: { $ref: '#/components/schemas/Language' }
+        siteIds: { type: array, items: { type: string, format: uuid } }
+        lastSyncAt: { type: string, format: date-time }
+        createdAt: { type: string, format: date-time }
+    MemberUpdate:
+      type: object
+      properties:
+        displayName: { type: string, minLength: 1, maxLength: 100 }
+        firstName: { type: string, maxLength: 100 }
+        lastName: { type: string, maxLength: 100 }
+        payrollId: { type: string, maxLength: 50 }
+        role: { $ref: '#/components/schemas/Role' }
+        isAdmin: { type: boolean }
+        isOvertimeExempt: { type: boolean }
+        siteIds: { type: array, items: { type: string, format: uuid }, maxItems: 1000 }
+    Me:
+      type: object
+      required: [member, organization]
+      properties:
+        member: { $ref: '#/components/schemas/Member' }
+        organization: { $ref: '#/components/schemas/Organization' }
+    MeUpdate:
+      type: object
+      properties:
+        displayName: { type: string, minLength: 1, maxLength: 100 }
+        language: { $ref: '#/components/schemas/Language' }
+    Site:
+      type: object
+      required: [id, orgId, name, addressText, lat, lng, radiusM, status]
+      properties:
+        id: { type: string, format: uuid }
+        orgId: { type: string, format: uuid }
+        name: { type: string }
+        addressText: { type: string }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        radiusM: { $ref: '#/components/schemas/RadiusM' }
+        status: { $ref: '#/components/schemas/SiteStatus' }
+        createdFromRequestId: { type: string, format: uuid }
+    SiteInput:
+      type: object
+      required: [name, lat, lng, radiusM]
+      properties:
+        name: { type: string, minLength: 1, maxLength: 100 }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        radiusM: { $ref: '#/components/schemas/RadiusM' }
+        addressText: { type: string, maxLength: 300 }
+    SiteList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Site' } }
+    ScheduleDay:
+      type: object
+      description: Has a weekday (0 is Sunday) or a date. A date without times is a day off.
+      properties:
+        weekday: { type: integer, minimum: 0, maximum: 6 }
+        date: { type: string, format: date }
+        start: { $ref: '#/components/schemas/TimeOfDay' }
+        end: { $ref: '#/components/schemas/TimeOfDay' }
+        siteId: { type: string, format: uuid }
+    Schedule:
+      type: object
+      required: [days]
+      properties:
+        days: { type: array, items: { $ref: '#/components/schemas/ScheduleDay' }, maxItems: 1000 }

@@ -1,0 +1,10 @@
+package main
+
+import (
+	"context"
+	"errors"
+)
+
+func runCreateOrganization(context.Context, []string) error {
+	return errors.ErrUnsupported
+}

@@ -1,0 +1,60 @@
+// Package database opens and migrates PostgreSQL and classifies its errors.
+package database
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"io"
+	"net"
+	"strings"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/pgxpool"
+)
+
+// OpenPool returns a pool of at most maxConnections. It connects on first use.
+func OpenPool(ctx context.Context, databaseURL string, maxConnections int32) (*pgxpool.Pool, error) {
+	config, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	config.MaxConns = maxConnections
+	if config.ConnConfig.ConnectTimeout == 0 {
+		config.ConnConfig.ConnectTimeout = 5 * time.Second
+	}
+	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
+		// By default pgx scans instants into the host's zone, which would then show in responses.
+		codec := &pgtype.TimestamptzCodec{ScanLocation: time.UTC}
+		connection.TypeMap().RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: codec})
+		return nil
+	}
+	return pgxpool.NewWithConfig(ctx, config)
+}
+
+// IsConstraintViolation reports whether err is a violation of the named constraint or unique index.
+func IsConstraintViolation(err error, constraintName string) bool {
+	postgresError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && postgresError.ConstraintName == constraintName
+}
+
+// IsUnavailable reports whether err means that the database could not be reached in time, so that a retry may succeed.
+func IsUnavailable(err error) bool {
+	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
+		return true
+	}
+	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok {
+		// SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention.
+		for _, class := range []string{"08", "40", "53", "57"} {
+			if strings.HasPrefix(postgresError.Code, class) {
+				return true
+			}
+		}
+		return false
+	}
+	_, isNetworkError := errors.AsType[net.Error](err)
+	return isNetworkError || pgconn.SafeToRetry(err) || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, context.Canceled)
+}

@@ -1,0 +1,6 @@
+package invitation
+
+import "arrivo/internal/app"
+
+// Handler implements the package's API operations.
+type Handler struct{ Env *app.Environment }

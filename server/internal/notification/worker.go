@@ -1,0 +1,9 @@
+package notification
+
+import (
+	"arrivo/internal/app"
+	"arrivo/internal/jobs"
+)
+
+// RegisterJobs adds the package's workers and periodic jobs.
+func RegisterJobs(_ *jobs.Registry, _ *app.Environment) {}

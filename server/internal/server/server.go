@@ -1,0 +1,101 @@
+// Package server wires the features into one HTTP handler and runs their background work.
+package server
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net/http"
+	"net/netip"
+	"strings"
+	"time"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/riverqueue/river"
+	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+
+	"arrivo/internal/app"
+	"arrivo/internal/jobs"
+	"arrivo/internal/mail"
+	"arrivo/internal/push"
+)
+
+const (
+	maxJobWorkers   = 4
+	shutdownTimeout = 20 * time.Second
+)
+
+// Dependencies is the outside world. Production passes real implementations; dev entries and tests pass stand-ins.
+type Dependencies struct {
+	Pool      *pgxpool.Pool
+	Now       func() time.Time
+	Mail      mail.Sender
+	Push      push.Gateway
+	Logger    *slog.Logger
+	JWTSecret []byte
+	PublicURL string
+	// TrustedProxies are the peers whose X-Forwarded-For header is believed.
+	TrustedProxies []netip.Prefix
+}
+
+// Server is one stateless replica.
+type Server struct {
+	env            *app.Environment
+	trustedProxies []netip.Prefix
+	handler        http.Handler
+}
+
+// New returns a replica. It does not connect to the database.
+func New(dependencies Dependencies) (*Server, error) {
+	jobInserter, err := river.NewClient(riverpgxv5.New(dependencies.Pool), &river.Config{Logger: dependencies.Logger})
+	if err != nil {
+		return nil, fmt.Errorf("create River insert client: %w", err)
+	}
+	server := &Server{
+		env: &app.Environment{
+			Pool:      dependencies.Pool,
+			Now:       dependencies.Now,
+			Jobs:      jobInserter,
+			Mail:      dependencies.Mail,
+			Push:      dependencies.Push,
+			Logger:    dependencies.Logger,
+			JWTSecret: dependencies.JWTSecret,
+			PublicURL: strings.TrimRight(dependencies.PublicURL, "/"),
+		},
+		trustedProxies: dependencies.TrustedProxies,
+	}
+	router, err := server.newRouter()
+	if err != nil {
+		return nil, err
+	}
+	server.handler = server.logRequests(server.recoverPanics(router))
+	return server, nil
+}
+
+// GetEnvironment returns what the features run on, for commands that call a use case directly.
+func (s *Server) GetEnvironment() *app.Environment { return s.env }
+
+// ServeHTTP implements http.Handler.
+func (s *Server) ServeHTTP(w http.ResponseWriter, r *http.Request) { s.handler.ServeHTTP(w, r) }
+
+// RunJobs works River jobs until ctx is cancelled, and then waits for the running ones.
+func (s *Server) RunJobs(ctx context.Context) error {
+	registry := &jobs.Registry{Workers: river.NewWorkers()}
+	registerFeatureJobs(registry, s.env)
+	client, err := river.NewClient(riverpgxv5.New(s.env.Pool), &river.Config{
+		Logger:       s.env.Logger,
+		PeriodicJobs: registry.PeriodicJobs,
+		Queues:       map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxJobWorkers}},
+		Workers:      registry.Workers,
+	})
+	if err != nil {
+		return fmt.Errorf("create River client: %w", err)
+	}
+	if err := client.Start(context.WithoutCancel(ctx)); err != nil {
+		return fmt.Errorf("start River client: %w", err)
+	}
+	<-ctx.Done()
+	stopContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+	defer cancel()
+	return client.Stop(stopContext)
+}
