@@ -36,6 +36,9 @@ type Dependencies struct {
 	PublicURL string
 	// TrustedProxies are the peers whose X-Forwarded-For header is believed.
 	TrustedProxies []netip.Prefix
+	// AllowedOrigins are the path.Match patterns, such as "localhost:*", of the foreign origins that may open GET /events.
+	// Production has none: a phone sends no Origin header, or the server's own.
+	AllowedOrigins []string
 }
 
 // Server is one stateless replica.
