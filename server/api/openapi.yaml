@@ -203,6 +203,43 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/CorrectionRequest' }
         default: { $ref: '#/components/responses/Problem' }
+  /notifications:
+    get:
+      operationId: listNotifications
+      summary: Lists the caller's inbox, newest first, 30 items a page.
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NotificationList' }
+        default: { $ref: '#/components/responses/Problem' }
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      summary: Marks inbox items of the caller as read.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NotificationReadInput' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/device-token:
+    put:
+      operationId: registerDeviceToken
+      summary: Sets the push token of the caller's session.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DeviceTokenInput' }
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Problem' }
   /hours:
     get:
       operationId: getHours
@@ -264,7 +301,7 @@ paths:
   /time-off:
     post:
       operationId: createTimeOff
-      summary: Asks for time off.
+      summary: Asks for at most 366 days of time off. Repeating an id returns the stored request.
       requestBody:
         required: true
         content:
@@ -276,6 +313,119 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/TimeOffRequest' }
+        default: { $ref: '#/components/responses/Problem' }
+  /time-off/{id}:
+    patch:
+      operationId: shortenTimeOff
+      summary: Narrows the dates of approved time off.
+      x-role: manager
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TimeOffShorteningInput' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TimeOffRequest' }
+        default: { $ref: '#/components/responses/Problem' }
+  /time-off/{id}/cancellation:
+    post:
+      operationId: cancelTimeOff
+      summary: Cancels approved time off. Its state becomes `withdrawn`.
+      x-role: manager
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TimeOffCancellationInput' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TimeOffRequest' }
+        default: { $ref: '#/components/responses/Problem' }
+  /site-requests:
+    post:
+      operationId: createSiteRequest
+      summary: Asks for a new site. Repeating an id returns the stored request.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SiteRequestInput' }
+      responses:
+        '201':
+          description: Created.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SiteRequest' }
+        default: { $ref: '#/components/responses/Problem' }
+  /requests:
+    get:
+      operationId: listRequests
+      summary: Lists corrections, time off and site requests, 20 a page.
+      parameters:
+        - { name: scope, in: query, description: Defaults to `mine`., schema: { $ref: '#/components/schemas/RequestScope' } }
+        - { name: kind, in: query, description: Defaults to all kinds., schema: { $ref: '#/components/schemas/RequestKind' } }
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RequestList' }
+        default: { $ref: '#/components/responses/Problem' }
+  /requests/pending-counts:
+    get:
+      operationId: countPendingRequests
+      summary: Counts the requests that the caller can decide.
+      x-role: manager
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PendingRequestCounts' }
+        default: { $ref: '#/components/responses/Problem' }
+  /requests/{id}/decision:
+    post:
+      operationId: decideRequest
+      summary: Approves or rejects a pending request. The first decision wins.
+      x-role: manager
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DecisionInput' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AnyRequest' }
+        default: { $ref: '#/components/responses/Problem' }
+  /requests/{id}/withdrawal:
+    post:
+      operationId: withdrawRequest
+      summary: Withdraws the caller's pending request, or their approved time off that has not started.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '200':
+          description: OK.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AnyRequest' }
         default: { $ref: '#/components/responses/Problem' }
   /me:
     get:
@@ -646,6 +796,50 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/CorrectionRequest' } }
     Resource: { type: string, enum: [me, shiftState, entries, hours, requests, notifications, onsite, members, sites, schedule, payroll] }
+    NotificationKind:
+      type: string
+      enum: [reconfirm, confirmReminder, requestSubmitted, requestDecided, entryChanged, timeOffChanged, timeOffWithdrawn, scheduleChanged]
+    NotificationSubject:
+      type: object
+      description: What a notice is about. Each kind sets the fields that its text and its link need.
+      properties:
+        requestId: { type: string, format: uuid }
+        requestKind: { $ref: '#/components/schemas/RequestKind' }
+        decision: { $ref: '#/components/schemas/Decision' }
+        timeEntryId: { type: string, format: uuid }
+        date: { type: string, format: date, description: The work date of an entry or a correction. }
+        periodStart: { type: string, format: date, description: First date of a pay period or of time off. }
+        periodEnd: { type: string, format: date, description: Last date of a pay period or of time off. }
+        siteName: { type: string }
+        isCancelled: { type: boolean, description: 'On `timeOffChanged`, whether the time off was cancelled instead of shortened.' }
+        actorName: { type: string }
+        note: { type: string }
+    Notification:
+      type: object
+      required: [id, kind, subject, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/NotificationKind' }
+        subject: { $ref: '#/components/schemas/NotificationSubject' }
+        createdAt: { type: string, format: date-time }
+        readAt: { type: string, format: date-time }
+    NotificationList:
+      type: object
+      required: [items, unreadCount]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Notification' } }
+        nextCursor: { type: string }
+        unreadCount: { type: integer, description: Unread items of the whole inbox. Counting stops at 100. }
+    NotificationReadInput:
+      type: object
+      properties:
+        ids: { type: array, items: { type: string, format: uuid }, maxItems: 100, description: Defaults to the whole inbox. }
+    DeviceTokenInput:
+      type: object
+      required: [platform, token]
+      properties:
+        platform: { type: string, enum: [ios, android] }
+        token: { type: string, pattern: '^[!-~]+$', maxLength: 1024 }
     HoursRange: { type: string, enum: [week, period] }
     ConfirmBlockReason: { type: string, enum: [period_not_ended, open_entry, missing_clock_out, pending_correction] }
     HoursDay:
@@ -814,7 +1008,47 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/TimeEntry' } }
         nextCursor: { type: string }
+    RequestKind: { type: string, enum: [correction, timeOff, site] }
     RequestState: { type: string, enum: [pending, approved, rejected, withdrawn] }
+    RequestScope:
+      type: string
+      description: |
+        `mine`: the caller's requests, newest first. The other scopes need a manager.
+        `pending`: those that the caller can decide, oldest first.
+        `decided`: the organization's decisions, newest first.
+        `upcoming`: approved time off that has not ended, by start date.
+      enum: [mine, pending, decided, upcoming]
+    AnyRequest:
+      oneOf:
+        - { $ref: '#/components/schemas/CorrectionRequest' }
+        - { $ref: '#/components/schemas/TimeOffRequest' }
+        - { $ref: '#/components/schemas/SiteRequest' }
+      discriminator:
+        propertyName: kind
+        mapping:
+          correction: '#/components/schemas/CorrectionRequest'
+          timeOff: '#/components/schemas/TimeOffRequest'
+          site: '#/components/schemas/SiteRequest'
+    RequestList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/AnyRequest' } }
+        nextCursor: { type: string }
+    PendingRequestCounts:
+      type: object
+      required: [correction, timeOff, site]
+      properties:
+        correction: { type: integer }
+        timeOff: { type: integer }
+        site: { type: integer }
+    Decision: { type: string, enum: [approve, reject] }
+    DecisionInput:
+      type: object
+      required: [decision]
+      properties:
+        decision: { $ref: '#/components/schemas/Decision' }
+        note: { type: string, maxLength: 500 }
     TimeOffType: { type: string, enum: [vacation, sick, unpaid, other] }
     TimeOffInput:
       type: object
@@ -825,6 +1059,50 @@ components:
         endDate: { type: string, format: date }
         type: { $ref: '#/components/schemas/TimeOffType' }
         note: { type: string, maxLength: 500 }
+    TimeOffShorteningInput:
+      type: object
+      required: [startDate, endDate]
+      properties:
+        startDate: { type: string, format: date }
+        endDate: { type: string, format: date }
+        note: { type: string, maxLength: 500 }
+    TimeOffCancellationInput:
+      type: object
+      properties:
+        note: { type: string, maxLength: 500 }
+    TimeOffChange:
+      type: object
+      description: The latest shortening or cancellation by a manager, with the dates that were first approved.
+      required: [managerName, changedAt, originalStartDate, originalEndDate, isCancelled]
+      properties:
+        managerName: { type: string }
+        changedAt: { type: string, format: date-time }
+        originalStartDate: { type: string, format: date }
+        originalEndDate: { type: string, format: date }
+        isCancelled: { type: boolean }
+        note: { type: string }
+    OverlappingTimeOff:
+      type: object
+      required: [requestId, memberName, startDate, endDate, state]
+      properties:
+        requestId: { type: string, format: uuid }
+        memberName: { type: string }
+        startDate: { type: string, format: date }
+        endDate: { type: string, format: date }
+        state: { $ref: '#/components/schemas/RequestState' }
+    TimeOffImpact:
+      type: object
+      description: What an approval would change. Present only in the `pending` scope.
+      required: [shiftDates, shiftCount, scheduledMinutes, overlapping, overlappingCount]
+      properties:
+        shiftDates: { type: array, items: { type: string, format: date }, description: The dates on which a scheduled shift starts. }
+        shiftCount: { type: integer }
+        scheduledMinutes: { type: integer }
+        overlapping:
+          type: array
+          description: At most 5 pending or approved requests of other members, those who share a site with the requester first.
+          items: { $ref: '#/components/schemas/OverlappingTimeOff' }
+        overlappingCount: { type: integer }
     TimeOffRequest:
       type: object
       required: [kind, id, memberId, memberName, startDate, endDate, type, state, createdAt]
@@ -843,6 +1121,42 @@ components:
         decisionNote: { type: string }
         decidedAt: { type: string, format: date-time }
         createdAt: { type: string, format: date-time }
+        change: { $ref: '#/components/schemas/TimeOffChange' }
+        impact: { $ref: '#/components/schemas/TimeOffImpact' }
+    SiteRequestInput:
+      type: object
+      required: [id, name, addressText, lat, lng, radiusM]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string, minLength: 1, maxLength: 100 }
+        addressText: { type: string, maxLength: 300 }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        radiusM: { $ref: '#/components/schemas/RadiusM' }
+    SiteRequest:
+      type: object
+      required: [kind, id, memberId, memberName, name, addressText, lat, lng, radiusM, state, createdAt]
+      properties:
+        kind: { type: string, enum: [site] }
+        id: { type: string, format: uuid }
+        memberId: { type: string, format: uuid }
+        memberName: { type: string }
+        name: { type: string }
+        addressText: { type: string }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        radiusM: { $ref: '#/components/schemas/RadiusM' }
+        state: { $ref: '#/components/schemas/RequestState' }
+        deciderId: { type: string, format: uuid }
+        deciderName: { type: string }
+        decisionNote: { type: string }
+        decidedAt: { type: string, format: date-time }
+        siteId: { type: string, format: uuid, description: The site that the approval created. }
+        createdAt: { type: string, format: date-time }
+        overlappingSites:
+          type: array
+          description: The active sites whose circles intersect this one. Present only in the `pending` scope.
+          items: { $ref: '#/components/schemas/Site' }
     Role: { type: string, enum: [staff, manager] }
     MemberStatus: { type: string, enum: [invited, active, removed] }
     PayPeriodKind: { type: string, enum: [weekly, biweekly, semimonthly, monthly] }
