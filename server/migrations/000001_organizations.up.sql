@@ -1,3 +1,11 @@
+CREATE EXTENSION IF NOT EXISTS unaccent;
+
+-- The form in which names are sorted and searched: lower case, without accents.
+CREATE FUNCTION fold_text(value text) RETURNS text
+LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE AS $$
+    SELECT lower(public.unaccent('public.unaccent'::regdictionary, value))
+$$;
+
 CREATE TABLE organizations (
     id uuid PRIMARY KEY,
     name text NOT NULL,
@@ -44,6 +52,8 @@ CREATE TABLE members (
 );
 CREATE INDEX members_email_idx ON members (email);
 CREATE INDEX members_auth_user_idx ON members (auth_user_id);
+CREATE INDEX members_org_name_idx ON members (org_id, fold_text(display_name), id);
+CREATE INDEX members_org_manager_idx ON members (org_id) WHERE role = 'manager';
 
 CREATE TABLE sites (
     id uuid PRIMARY KEY,
@@ -82,3 +92,18 @@ CREATE TABLE schedule_days (
 );
 CREATE INDEX schedule_days_member_idx ON schedule_days (member_id, date);
 CREATE INDEX schedule_days_org_idx ON schedule_days (org_id, date);
+
+-- Automatic clocking works only for a member for whom both of these are true.
+CREATE FUNCTION has_active_site(target_member_id uuid) RETURNS boolean
+LANGUAGE sql STABLE PARALLEL SAFE AS $$
+    SELECT EXISTS (
+        SELECT FROM public.member_sites JOIN public.sites ON sites.id = member_sites.site_id
+        WHERE member_sites.member_id = target_member_id AND sites.status = 'active'
+    )
+$$;
+
+CREATE FUNCTION has_upcoming_shift(target_member_id uuid, today date) RETURNS boolean
+LANGUAGE sql STABLE PARALLEL SAFE AS $$
+    SELECT EXISTS (SELECT FROM public.schedule_days WHERE member_id = target_member_id AND date IS NULL)
+        OR EXISTS (SELECT FROM public.schedule_days WHERE member_id = target_member_id AND date >= today AND start_minute IS NOT NULL)
+$$;

@@ -4,6 +4,7 @@ package member
 import (
 	"context"
 	"errors"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -23,6 +24,21 @@ func Lock(ctx context.Context, tx pgx.Tx, orgID, memberID uuid.UUID) (db.Member,
 		return db.Member{}, problem.NewNotFound("member", memberID)
 	}
 	return row, err
+}
+
+// LockAll locks several members in id order, so that concurrent calls cannot deadlock. memberIDs may repeat.
+// It returns a 404 if any of them is outside orgID.
+func LockAll(ctx context.Context, tx pgx.Tx, orgID uuid.UUID, memberIDs []uuid.UUID) ([]db.Member, error) {
+	rows, err := db.New(tx).LockMembers(ctx, db.LockMembersParams{Ids: memberIDs, OrgID: orgID})
+	if err != nil {
+		return nil, err
+	}
+	for _, memberID := range memberIDs {
+		if !slices.ContainsFunc(rows, func(row db.Member) bool { return row.ID == memberID }) {
+			return nil, problem.NewNotFound("member", memberID)
+		}
+	}
+	return rows, nil
 }
 
 // Get returns a member of orgID, or a 404.

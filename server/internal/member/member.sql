@@ -12,3 +12,27 @@ SELECT EXISTS (SELECT FROM members WHERE org_id = @org_id AND id <> @id AND role
 -- name: RecordMemberSync :exec
 UPDATE members SET last_sync_at = @now::timestamptz
 WHERE id = @id AND (last_sync_at IS NULL OR last_sync_at < sqlc.arg(now)::timestamptz - interval '1 minute');
+
+-- name: LockMembers :many
+SELECT * FROM members WHERE id = ANY(@ids::uuid[]) AND org_id = @org_id ORDER BY id FOR NO KEY UPDATE;
+
+-- name: UpdateMember :exec
+UPDATE members
+SET display_name = @display_name, first_name = @first_name, last_name = @last_name, payroll_id = @payroll_id,
+    role = @role, is_admin = @is_admin, is_overtime_exempt = @is_overtime_exempt, language = @language
+WHERE id = @id;
+
+-- name: ListUnknownSiteIDs :many
+SELECT requested.id::uuid FROM unnest(@site_ids::uuid[]) AS requested (id)
+WHERE NOT EXISTS (SELECT FROM sites WHERE sites.id = requested.id AND sites.org_id = @org_id);
+
+-- name: InsertMemberSites :exec
+INSERT INTO member_sites (member_id, site_id)
+SELECT member_id, site_id FROM unnest(@member_ids::uuid[]) AS member_id, unnest(@site_ids::uuid[]) AS site_id
+ON CONFLICT DO NOTHING;
+
+-- name: DeleteSitesOfMember :exec
+DELETE FROM member_sites WHERE member_id = @member_id;
+
+-- name: DeleteMembersOfSite :exec
+DELETE FROM member_sites WHERE site_id = @site_id AND member_id = ANY(@member_ids::uuid[]);

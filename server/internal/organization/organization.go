@@ -31,8 +31,8 @@ type Input struct {
 
 // Create stores an organization with default settings.
 func Create(ctx context.Context, tx db.DBTX, input Input, now time.Time) (Organization, error) {
-	if _, err := calendar.LoadLocation(input.Timezone); err != nil {
-		return Organization{}, problem.NewInvalid("timezone", "invalid_timezone", "%v", err)
+	if err := validateTimezone(input.Timezone); err != nil {
+		return Organization{}, err
 	}
 	periods := payperiod.NewCalendar(input.PayPeriodKind, input.PayPeriodAnchor)
 	row, err := db.New(tx).InsertOrganization(ctx, db.InsertOrganizationParams{
@@ -98,4 +98,11 @@ func (o Organization) ToAPI() api.Organization {
 		OvertimeEarningCode:            o.OvertimeEarningCode,
 		DoubleTimeEarningCode:          o.DoubleTimeEarningCode,
 	}
+}
+
+func validateTimezone(name string) error {
+	if _, err := calendar.LoadLocation(name); err != nil {
+		return problem.NewInvalid("timezone", "invalid_timezone", "%v", err)
+	}
+	return nil
 }
