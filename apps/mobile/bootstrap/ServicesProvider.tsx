@@ -1,0 +1,36 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, type ReactNode } from 'react';
+
+import { SessionServiceContext } from '@/features/session/context';
+import type { Adapters } from '@/lib/adapters';
+import { AdaptersContext } from '@/lib/adapters/context';
+import { ApiContext } from '@/lib/api/context';
+
+import type { Services } from './createServices';
+
+interface ServicesProviderProps {
+  adapters: Adapters;
+  services: Services;
+  children: ReactNode;
+}
+
+export function ServicesProvider({ adapters, services, children }: ServicesProviderProps) {
+  useEffect(() => adapters.appState.subscribe((isForeground) => focusManager.setFocused(isForeground)), [adapters]);
+  useEffect(() => adapters.network.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [adapters]);
+
+  return (
+    <AdaptersContext value={adapters}>
+      <ApiContext value={services.api}>
+        <SessionServiceContext value={services.session}>
+          <PersistQueryClientProvider
+            client={services.queryCache.client}
+            persistOptions={services.queryCache.persistOptions}
+          >
+            {children}
+          </PersistQueryClientProvider>
+        </SessionServiceContext>
+      </ApiContext>
+    </AdaptersContext>
+  );
+}

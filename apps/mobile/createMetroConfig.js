@@ -1,0 +1,13 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+/** Returns the Metro configuration of an Expo project that mounts the app. */
+module.exports = function createMetroConfig(projectRoot) {
+  return withNativeWind(getDefaultConfig(projectRoot), {
+    input: path.join(__dirname, 'global.css'),
+    // NativeWind's default on a phone is 14 px per rem.
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+};

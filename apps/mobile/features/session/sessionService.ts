@@ -1,0 +1,110 @@
+import type { Me, SignInResult } from '@arrivo/api-client';
+import { Mutex } from 'async-mutex';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import type { ServiceAdapters } from '@/lib/adapters';
+import { createStoredValue } from '@/lib/storage/storedValue';
+
+const TOKEN_KEY = 'sessionToken';
+
+/** Only the fields that background work relies on are checked. The rest is replaced by the next `GET /me`. */
+const requiredFieldsSchema = z.object({
+  member: z.object({ id: z.string() }),
+  organization: z.object({ timezone: z.string() }),
+});
+const storedSessionSchema = z.custom<Me>((value) => requiredFieldsSchema.safeParse(value).success);
+
+/** `expired` is any 401: an expired or revoked session, or a removed member. */
+export type SessionEndReason = 'signedOut' | 'expired';
+
+export type SessionState =
+  { status: 'loading' } | { status: 'signedOut'; reason?: SessionEndReason } | { status: 'signedIn'; me: Me };
+
+/** Listeners run under the session's lock, so they may call only `getToken` and must not wait for the network. */
+export interface SessionListener {
+  /** Runs after a sign-in is stored and before the screens see it. */
+  onStart?(me: Me): Promise<void>;
+  /** Runs before the session is removed. The listener wipes its own data. */
+  onEnd?(reason: SessionEndReason): Promise<void>;
+}
+
+export type SessionService = ReturnType<typeof createSessionService>;
+
+export function createSessionService({ storage, secureStore, crashReporter }: ServiceAdapters) {
+  const storedSession = createStoredValue(storage, 'session', storedSessionSchema);
+  const store = createStore<SessionState>(() => ({ status: 'loading' }));
+  const listeners: SessionListener[] = [];
+  const mutex = new Mutex();
+
+  function getCurrentMe(): Me | undefined {
+    const state = store.getState();
+    return state.status === 'signedIn' ? state.me : undefined;
+  }
+
+  function publishState(state: SessionState): void {
+    store.setState(state, true);
+    crashReporter.setMemberId(getCurrentMe()?.member.id);
+  }
+
+  /** Returns the signed-in member, reading storage on first use. Rejects when storage cannot be read. */
+  async function loadSession(): Promise<Me | undefined> {
+    if (store.getState().status !== 'loading') return getCurrentMe();
+    const me = await storedSession.read();
+    if (store.getState().status === 'loading') {
+      publishState(me ? { status: 'signedIn', me } : { status: 'signedOut' });
+      // The keychain survives a reinstall and storage does not, so a token without a session is a leftover.
+      if (!me) await mutex.runExclusive(removeToken);
+    }
+    return getCurrentMe();
+  }
+
+  function removeToken(): Promise<void> {
+    return secureStore.removeItem(TOKEN_KEY).catch(crashReporter.recordError);
+  }
+
+  /** Rejects while the keychain is locked. */
+  async function getToken(): Promise<string | undefined> {
+    return (await secureStore.getItem(TOKEN_KEY)) ?? undefined;
+  }
+
+  function startSession({ token, member, organization }: SignInResult): Promise<void> {
+    return mutex.runExclusive(async () => {
+      const me = { member, organization };
+      await secureStore.setItem(TOKEN_KEY, token);
+      await storedSession.write(me);
+      for (const listener of listeners) await listener.onStart?.(me);
+      publishState({ status: 'signedIn', me });
+    });
+  }
+
+  /** Stores a newer profile of the signed-in member. */
+  function updateSession(me: Me): Promise<void> {
+    return mutex.runExclusive(async () => {
+      if (getCurrentMe()?.member.id !== me.member.id) return;
+      await storedSession.write(me);
+      publishState({ status: 'signedIn', me });
+    });
+  }
+
+  function endSession(reason: SessionEndReason): Promise<void> {
+    return mutex.runExclusive(async () => {
+      if (store.getState().status === 'signedOut') return;
+      for (const listener of listeners) await listener.onEnd?.(reason);
+      await storedSession.remove();
+      await removeToken();
+      publishState({ status: 'signedOut', reason });
+    });
+  }
+
+  /** Ends the session unless `refusedToken` belongs to an earlier one. */
+  async function handleUnauthenticated(refusedToken: string): Promise<void> {
+    if (refusedToken === (await getToken())) await endSession('expired');
+  }
+
+  function addListener(listener: SessionListener): void {
+    listeners.push(listener);
+  }
+
+  return { store, loadSession, getToken, startSession, updateSession, endSession, handleUnauthenticated, addListener };
+}

@@ -1,0 +1,3 @@
+import type { automation as english } from '../en/automation';
+
+export const automation: typeof english = {};

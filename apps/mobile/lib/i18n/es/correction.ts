@@ -1,0 +1,3 @@
+import type { correction as english } from '../en/correction';
+
+export const correction: typeof english = {};

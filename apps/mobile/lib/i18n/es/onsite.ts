@@ -1,0 +1,3 @@
+import type { onsite as english } from '../en/onsite';
+
+export const onsite: typeof english = {};

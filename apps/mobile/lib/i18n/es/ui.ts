@@ -1,0 +1,58 @@
+import type { ui as english } from '../en/ui';
+
+export const ui: typeof english = {
+  tabs: {
+    today: 'Hoy',
+    hours: 'Horas',
+    requests: 'Solicitar',
+    onsite: 'En sitio',
+    approvals: 'Aprobar',
+    team: 'Equipo',
+    me: 'Yo',
+  },
+  actions: {
+    back: 'Atrás',
+    cancel: 'Cancelar',
+    clear: 'Borrar',
+    close: 'Cerrar',
+    done: 'Listo',
+    retry: 'Reintentar',
+    save: 'Guardar',
+  },
+  loading: 'Cargando',
+  optional: 'opcional',
+  choose: 'Elegir',
+  search: 'Buscar',
+  noMatches: 'Nada coincide con tu búsqueda.',
+  savedCopy: {
+    offline: 'Sin conexión. Esto es lo que se guardó en este teléfono.',
+    failed: 'No se pudo actualizar. Puede estar desactualizado.',
+  },
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que escribiste aquí no se guardará.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+  errorState: { offline: 'Sin conexión', failed: 'No se pudo cargar' },
+  errors: {
+    offline: 'No se puede conectar con Arrivo. Revisa tu conexión e inténtalo de nuevo.',
+    timeout: 'Arrivo tarda demasiado en responder. Inténtalo de nuevo.',
+    server: 'Algo falló de nuestro lado. Inténtalo de nuevo en un momento.',
+    invalid: 'Hay un dato que no es válido. Revísalo e inténtalo de nuevo.',
+    invalidField: 'Revisa este dato e inténtalo de nuevo.',
+    forbidden: 'No tienes acceso a esto.',
+    notFound: 'Esto ya no existe.',
+    conflict: 'Esto cambió mientras tanto. Revísalo e inténtalo de nuevo.',
+    rateLimited: 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
+    unexpected: 'Algo salió mal. Inténtalo de nuevo.',
+  },
+  crash: { title: 'Algo salió mal', message: 'Tus marcaciones están a salvo en este teléfono.' },
+  notFound: {
+    title: 'Esta página no existe',
+    message: 'El enlace puede ser antiguo o estar incompleto.',
+    action: 'Ir a Hoy',
+  },
+  duration: { minutes: '%{minutes} min', hoursAndMinutes: '%{hours} h %{minutes} min' },
+  time: { am: '%{time}\u00a0a.m.', pm: '%{time}\u00a0p.m.', zoneNote: 'hora de %{city}' },
+};

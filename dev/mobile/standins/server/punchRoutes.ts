@@ -1,0 +1,5 @@
+import type { InMemoryServer } from './InMemoryServer';
+
+export function addPunchRoutes(_server: InMemoryServer) {
+  return {};
+}
