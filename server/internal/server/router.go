@@ -32,6 +32,7 @@ func (s *Server) newRouter() (http.Handler, error) {
 	mux.ServeMux.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) {
 		s.writeError(w, r, problem.New(http.StatusNotFound, "route_not_found", "no operation has this method and path"))
 	})
+	mux.ServeMux.HandleFunc("GET /events", s.serveEvents)
 	strictHandler := api.NewStrictHandlerWithOptions(newFeatureHandlers(s.env), nil, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  s.writeDecodingError,
 		ResponseErrorHandlerFunc: s.writeError,
@@ -60,6 +61,6 @@ func (m guardedMux) HandleFunc(pattern string, handler func(http.ResponseWriter,
 			m.server.writeError(w, r, err)
 			return
 		}
-		handler(w, r)
+		m.server.PublishChanges(ctx, func(ctx context.Context) { handler(w, r.WithContext(ctx)) })
 	})
 }

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"net"
 	"net/http"
+	"sync"
 	"time"
 
 	"golang.org/x/sync/errgroup"
@@ -13,6 +14,13 @@ import (
 // Serve answers requests on listener and runs the background work until ctx is cancelled or either fails.
 // handler is the Server itself, or a handler that wraps it.
 func (s *Server) Serve(ctx context.Context, listener net.Listener, handler http.Handler) error {
+	// Live updates stop last, so that the changes of the final requests and jobs reach the other replicas.
+	liveContext, stopLiveUpdates := context.WithCancel(context.WithoutCancel(ctx))
+	var liveUpdates sync.WaitGroup
+	liveUpdates.Go(func() { s.RunLiveUpdates(liveContext) })
+	defer liveUpdates.Wait()
+	defer stopLiveUpdates()
+
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return s.RunJobs(ctx) })
 	group.Go(func() error { return ServeUntilCancelled(ctx, listener, handler) })

@@ -13,9 +13,11 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+	"github.com/riverqueue/river/rivertype"
 
 	"arrivo/internal/app"
 	"arrivo/internal/jobs"
+	"arrivo/internal/live"
 	"arrivo/internal/mail"
 	"arrivo/internal/push"
 )
@@ -45,6 +47,8 @@ type Dependencies struct {
 type Server struct {
 	env            *app.Environment
 	trustedProxies []netip.Prefix
+	publisher      *live.Publisher
+	hub            *live.Hub
 	handler        http.Handler
 }
 
@@ -66,7 +70,9 @@ func New(dependencies Dependencies) (*Server, error) {
 			PublicURL: strings.TrimRight(dependencies.PublicURL, "/"),
 		},
 		trustedProxies: dependencies.TrustedProxies,
+		publisher:      live.NewPublisher(dependencies.Pool, dependencies.Logger),
 	}
+	server.hub = server.newLiveHub(dependencies.AllowedOrigins)
 	router, err := server.newRouter()
 	if err != nil {
 		return nil, err
@@ -87,6 +93,7 @@ func (s *Server) RunJobs(ctx context.Context) error {
 	registerFeatureJobs(registry, s.env)
 	client, err := river.NewClient(riverpgxv5.New(s.env.Pool), &river.Config{
 		Logger:       s.env.Logger,
+		Middleware:   []rivertype.Middleware{river.WorkerMiddlewareFunc(s.publishJobChanges)},
 		PeriodicJobs: registry.PeriodicJobs,
 		Queues:       map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxJobWorkers}},
 		Workers:      registry.Workers,
