@@ -47,3 +47,6 @@ CREATE TABLE entry_revisions (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX entry_revisions_member_entry_idx ON entry_revisions (member_id, time_entry_id);
+
+-- An entry's history lists its punches beside its revisions.
+CREATE INDEX punch_events_time_entry_idx ON punch_events (time_entry_id);
