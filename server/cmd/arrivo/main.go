@@ -3,6 +3,8 @@ package main
 
 import (
 	"context"
+	"errors"
+	"flag"
 	"fmt"
 	"maps"
 	"os"
@@ -16,10 +18,11 @@ var commands = map[string]func(ctx context.Context, args []string) error{
 	"migrate":             runMigrate,
 	"serve":               runServe,
 	"create-organization": runCreateOrganization,
+	"restore-admin":       runRestoreAdmin,
 }
 
 func main() {
-	if err := runCommand(os.Args[1:]); err != nil {
+	if err := runCommand(os.Args[1:]); err != nil && !errors.Is(err, flag.ErrHelp) {
 		fmt.Fprintln(os.Stderr, "arrivo:", err)
 		os.Exit(1)
 	}

@@ -13,3 +13,19 @@ UPDATE sessions SET renewed_at = @now, expires_at = @expires_at WHERE id = @id;
 
 -- name: DeleteMemberSessions :exec
 DELETE FROM sessions WHERE member_id = @member_id;
+
+-- name: DeleteSession :execrows
+DELETE FROM sessions WHERE id = @id AND member_id = @member_id;
+
+-- name: DeleteSupersededSessions :exec
+DELETE FROM sessions
+WHERE sessions.member_id = @member_id AND (
+    (sessions.device_id = @device_id AND sessions.device_id <> '')
+    OR sessions.id IN (SELECT id FROM sessions WHERE member_id = @member_id ORDER BY renewed_at DESC OFFSET sqlc.arg(retained_count)::integer)
+);
+
+-- name: DeleteExpiredSessions :exec
+DELETE FROM sessions WHERE expires_at <= @now;
+
+-- name: ListMemberSessions :many
+SELECT * FROM sessions WHERE member_id = @member_id AND expires_at > @now ORDER BY id = @current_id DESC, renewed_at DESC, id;
