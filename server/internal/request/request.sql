@@ -1,0 +1,2 @@
+-- name: IsRequestIDUsed :one
+SELECT EXISTS (SELECT FROM request_summaries WHERE id = @id);
