@@ -18,8 +18,18 @@ SELECT * FROM members WHERE id = ANY(@ids::uuid[]) AND org_id = @org_id ORDER BY
 
 -- name: UpdateMember :exec
 UPDATE members
-SET display_name = @display_name, first_name = @first_name, last_name = @last_name, payroll_id = @payroll_id,
-    role = @role, is_admin = @is_admin, is_overtime_exempt = @is_overtime_exempt, language = @language
+SET display_name = coalesce(sqlc.narg(display_name), display_name),
+    first_name = coalesce(sqlc.narg(first_name), first_name),
+    last_name = coalesce(sqlc.narg(last_name), last_name),
+    payroll_id = coalesce(sqlc.narg(payroll_id), payroll_id),
+    is_overtime_exempt = coalesce(sqlc.narg(is_overtime_exempt), is_overtime_exempt),
+    role = @role,
+    is_admin = @is_admin
+WHERE id = @id;
+
+-- name: UpdateOwnProfile :exec
+UPDATE members
+SET display_name = coalesce(sqlc.narg(display_name), display_name), language = coalesce(sqlc.narg(language), language)
 WHERE id = @id;
 
 -- name: ListUnknownSiteIDs :many

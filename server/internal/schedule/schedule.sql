@@ -15,10 +15,9 @@ WHERE member_id = @member_id AND state = 'approved' AND end_date >= @start_date 
 SELECT * FROM time_off_requests
 WHERE org_id = @org_id AND state = 'approved' AND end_date >= @start_date AND start_date <= @end_date;
 
--- name: DeleteReplacedScheduleDays :many
+-- name: DeleteReplacedScheduleDays :exec
 DELETE FROM schedule_days
-WHERE member_id = @member_id AND (date IS NULL OR date >= @start_date::date OR date = ANY(@dates::date[]))
-RETURNING *;
+WHERE member_id = @member_id AND (date IS NULL OR date >= @start_date::date OR date = ANY(@dates::date[]));
 
 -- name: DeleteWeeklyScheduleDays :exec
 DELETE FROM schedule_days WHERE member_id = ANY(@member_ids::uuid[]) AND date IS NULL;
