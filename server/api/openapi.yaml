@@ -1647,7 +1647,7 @@ components:
         hasConfirmedLastPeriod: { type: boolean, description: The member confirmed the pay period before the current one. }
     MemberCounts:
       type: object
-      description: The organization's total for each filter, regardless of search and site.
+      description: The organization's total for each filter. Only on the first page of a list without a search.
       required: [current, invited, needsSetup, removed]
       properties:
         current: { type: integer }

@@ -30,6 +30,7 @@ RETURNING *;
 SELECT (
     EXISTS (SELECT FROM time_entries WHERE time_entries.org_id = @org_id)
     OR EXISTS (SELECT FROM period_confirmations WHERE period_confirmations.org_id = @org_id)
+    OR EXISTS (SELECT FROM payroll_periods WHERE payroll_periods.org_id = @org_id)
 )::boolean;
 
 -- name: GetChecklist :one
