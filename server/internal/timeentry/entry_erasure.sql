@@ -1,0 +1,11 @@
+-- name: EraseMemberEntryCoordinates :exec
+UPDATE time_entries SET clock_in_lat = NULL, clock_in_lng = NULL, clock_in_accuracy_m = NULL
+WHERE member_id = @member_id AND clock_in_lat IS NOT NULL;
+
+-- name: EraseEntryCoordinatesBefore :execrows
+UPDATE time_entries SET clock_in_lat = NULL, clock_in_lng = NULL, clock_in_accuracy_m = NULL
+WHERE id IN (
+    SELECT expired.id FROM time_entries expired
+    WHERE expired.clock_in_lat IS NOT NULL AND expired.start_at < @cutoff
+    LIMIT sqlc.arg(max_row_count)::integer FOR NO KEY UPDATE SKIP LOCKED
+);
