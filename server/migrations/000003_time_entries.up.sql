@@ -43,6 +43,7 @@ CREATE TABLE time_entries (
 CREATE INDEX time_entries_member_start_idx ON time_entries (member_id, start_at);
 CREATE INDEX time_entries_member_open_idx ON time_entries (member_id, start_at) WHERE state = 'open';
 CREATE INDEX time_entries_org_work_date_idx ON time_entries (org_id, work_date);
+CREATE INDEX time_entries_coordinates_idx ON time_entries (start_at) WHERE clock_in_lat IS NOT NULL;
 
 -- Whether an entry's worked_minutes count toward totals at as_of.
 CREATE FUNCTION is_counted(state text, provisional_until timestamptz, as_of timestamptz) RETURNS boolean
@@ -80,3 +81,4 @@ CREATE TABLE punch_events (
     received_at timestamptz NOT NULL,
     PRIMARY KEY (member_id, device_event_id)
 );
+CREATE INDEX punch_events_coordinates_idx ON punch_events (at) WHERE lat IS NOT NULL;

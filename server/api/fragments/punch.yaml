@@ -13,7 +13,7 @@ paths:
   /punches:
     post:
       operationId: submitPunches
-      summary: Applies a batch of punches in order.
+      summary: Applies a batch of punches in order, with one result for each. Sending a punch again changes nothing.
       requestBody:
         required: true
         content:
@@ -40,7 +40,7 @@ components:
         at: { type: string, format: date-time }
         trigger: { $ref: '#/components/schemas/PunchTrigger' }
         siteId: { type: string, format: uuid }
-        targetEventId: { type: string, format: uuid }
+        targetEventId: { type: string, format: uuid, description: 'The `in` of the entry, or on an `undo` the punch to undo.' }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
         accuracyM: { type: number, format: double, minimum: 0 }
@@ -58,8 +58,13 @@ components:
       properties:
         deviceEventId: { type: string, format: uuid }
         status: { $ref: '#/components/schemas/PunchStatus' }
-        code: { type: string }
-        timeEntryId: { type: string, format: uuid }
+        code:
+          type: string
+          description: >-
+            Why the punch did not apply. With `conflict`: no_entry, entry_voided, entry_corrected, entry_overlap, entry_too_long,
+            entry_closed, before_start, end_mismatch or newer_entry. With `rejected`: unknown_site, time_out_of_range,
+            not_undoable, undo_expired or too_many_breaks.
+        timeEntryId: { type: string, format: uuid, description: The entry that the punch applied to or conflicted with. }
     PunchBatchResult:
       type: object
       required: [results, entries]
@@ -108,7 +113,7 @@ components:
       description: Why syncState is `conflict`, with the times that the conflicting punch reported.
       required: [reason]
       properties:
-        reason: { type: string, description: Stable snake_case code. }
+        reason: { type: string, description: 'The code of the conflicting punch, late_exit or missing_clock_out.' }
         reportedStart: { type: string, format: date-time }
         reportedEnd: { type: string, format: date-time }
     PendingExit:
