@@ -5,13 +5,17 @@ import { getText, type TextKey } from '../i18n';
 /** Maps a problem's `code` to the text that explains it to the member. */
 export type ErrorTexts = Partial<Record<string, TextKey>>;
 
+export function isApiError(error: unknown): error is ApiError {
+  return error instanceof ApiError;
+}
+
 export function isConnectionError(error: unknown): boolean {
-  return error instanceof ApiError && (error.kind === 'network' || error.kind === 'timeout');
+  return isApiError(error) && (error.kind === 'network' || error.kind === 'timeout');
 }
 
 /** Returns a sentence for the member. The server's `detail` is for programmers and is never shown. */
 export function getErrorMessage(error: unknown, errorTexts: ErrorTexts = {}): string {
-  if (!(error instanceof ApiError)) return getText('ui.errors.unexpected');
+  if (!isApiError(error)) return getText('ui.errors.unexpected');
   return getText(errorTexts[error.code ?? ''] ?? findGenericTextKey(error));
 }
 

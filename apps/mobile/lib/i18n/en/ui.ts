@@ -22,6 +22,7 @@ export const ui = {
   choose: 'Choose',
   search: 'Search',
   noMatches: 'Nothing matches your search.',
+  moreMatches: 'Search to see more.',
   savedCopy: {
     offline: 'You’re offline. This is what was saved on this phone.',
     failed: 'Couldn’t refresh. This may be out of date.',

@@ -24,6 +24,7 @@ export const ui: typeof english = {
   choose: 'Elegir',
   search: 'Buscar',
   noMatches: 'Nada coincide con tu búsqueda.',
+  moreMatches: 'Busca para ver más.',
   savedCopy: {
     offline: 'Sin conexión. Esto es lo que se guardó en este teléfono.',
     failed: 'No se pudo actualizar. Puede estar desactualizado.',
