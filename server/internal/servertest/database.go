@@ -4,8 +4,6 @@ import (
 	"cmp"
 	"context"
 	"database/sql"
-	"net/url"
-	"os"
 	"strings"
 	"testing"
 
@@ -13,11 +11,10 @@ import (
 	"github.com/peterldowns/pgtestdb/migrators/common"
 	"github.com/stretchr/testify/require"
 
+	"arrivo/dev/devdb"
 	"arrivo/internal/database"
 	"arrivo/migrations"
 )
-
-const defaultDatabaseURL = "postgres://postgres@127.0.0.1:5432/postgres?sslmode=disable"
 
 // migrator prepares the template database that pgtestdb clones for each test.
 type migrator struct{}
@@ -36,8 +33,8 @@ func (migrator) Migrate(ctx context.Context, _ *sql.DB, config pgtestdb.Config) 
 // CreateDatabase returns the URL of a migrated database on the DATABASE_URL server. It is dropped when the test passes.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
-	serverURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL))
-	require.NoError(t, err, "DATABASE_URL must be a postgres:// URL")
+	serverURL, err := devdb.ParseServerURL()
+	require.NoError(t, err)
 	password, _ := serverURL.User.Password()
 	return pgtestdb.Custom(t, pgtestdb.Config{
 		DriverName:                "pgx",
