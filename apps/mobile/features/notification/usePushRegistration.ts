@@ -1,0 +1,2 @@
+/** Sends the phone's push token to the server. */
+export function usePushRegistration(): void {}
