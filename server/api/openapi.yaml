@@ -716,6 +716,7 @@ paths:
         - { name: search, in: query, description: 'Part of a name or email. Case and accents are ignored.', schema: { type: string, maxLength: 100 } }
         - { name: filter, in: query, schema: { $ref: '#/components/schemas/MemberFilter' } }
         - { name: siteId, in: query, description: Only members assigned to this site., schema: { type: string, format: uuid } }
+        - { name: excludeSiteId, in: query, description: Only members not assigned to this site., schema: { type: string, format: uuid } }
         - { $ref: '#/components/parameters/Cursor' }
       responses:
         '200':
@@ -1921,8 +1922,7 @@ components:
         member: { $ref: '#/components/schemas/Member' }
         hasSite: { type: boolean }
         hasSchedule: { type: boolean }
-        invitationId: { type: string, format: uuid, description: Of an invited member's pending invitation. }
-        invitationExpiresAt: { type: string, format: date-time }
+        invitationExpiresAt: { type: string, format: date-time, description: Of an invited member's pending invitation. }
         openEntryStart: { type: string, format: date-time, description: Start of the member's latest open entry. }
         periods:
           type: array

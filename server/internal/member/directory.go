@@ -71,6 +71,7 @@ func buildListQuery(org organization.Organization, params api.ListMembersParams,
 		Statuses:      statusesByFilter[filter],
 		NeedsSetup:    filter == api.MemberFilterNeedsSetup,
 		SiteID:        params.SiteID,
+		ExcludeSiteID: params.ExcludeSiteID,
 		RowLimit:      pageSize + 1,
 	}
 	if search := textinput.TrimOptional(params.Search); search != nil {
@@ -120,7 +121,6 @@ func getOverview(ctx context.Context, env *app.Environment, orgID, memberID uuid
 		Member:              member,
 		HasSite:             state.HasSite,
 		HasSchedule:         state.HasSchedule,
-		InvitationID:        state.InvitationID,
 		InvitationExpiresAt: state.InvitationExpiresAt,
 		OpenEntryStart:      state.OpenEntryStart,
 		Periods:             periods,

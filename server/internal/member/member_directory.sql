@@ -16,6 +16,7 @@ WHERE members.org_id = @org_id
     ))
     AND (@search::text = '' OR strpos(fold_text(members.display_name), fold_text(@search)) > 0 OR strpos(members.email, lower(@search)) > 0)
     AND (sqlc.narg(site_id)::uuid IS NULL OR members.id IN (SELECT member_id FROM member_sites WHERE site_id = sqlc.narg(site_id)))
+    AND members.id NOT IN (SELECT member_id FROM member_sites WHERE site_id = sqlc.narg(exclude_site_id)::uuid)
     AND (NOT @needs_setup::boolean OR NOT has_active_site(members.id) OR NOT has_upcoming_shift(members.id, @today::date))
 ORDER BY fold_text(members.display_name), members.id
 LIMIT @row_limit::integer;
@@ -31,7 +32,6 @@ WHERE org_id = @org_id;
 -- name: GetMemberSetupState :one
 SELECT has_active_site(members.id) AS has_site,
     has_upcoming_shift(members.id, @today::date) AS has_schedule,
-    invitations.id AS invitation_id,
     invitations.expires_at AS invitation_expires_at,
     open_entry.start_at AS open_entry_start
 FROM members
