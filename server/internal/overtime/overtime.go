@@ -3,6 +3,7 @@ package overtime
 
 import (
 	"iter"
+	"slices"
 	"time"
 
 	"arrivo/internal/calendar"
@@ -47,13 +48,19 @@ func NewClassifier(policy Policy) *Classifier {
 	return &Classifier{policy: policy, dayEnds: map[calendar.Date]time.Time{}}
 }
 
-// ClassifyEntries returns the split of each of one member's entries, which must be ordered by start and must not overlap.
+// ClassifyEntries returns the split of each of one member's entries, which may be in any order and must not overlap.
 // A minute counts toward the thresholds of the day and week in which it fell, and belongs to the split of its entry.
 func (c *Classifier) ClassifyEntries(entries []Entry) []Split {
+	indexesByStart := make([]int, len(entries))
+	for index := range entries {
+		indexesByStart[index] = index
+	}
+	slices.SortFunc(indexesByStart, func(a, b int) int { return entries[a].Start.Compare(entries[b].Start) })
+
 	splits := make([]Split, len(entries))
 	counter := thresholdCounter{policy: c.policy}
-	for index, entry := range entries {
-		for start, minutes := range iterateWorkedIntervals(entry) {
+	for _, index := range indexesByStart {
+		for start, minutes := range iterateWorkedIntervals(entries[index]) {
 			splits[index] = splits[index].Add(c.classifyInterval(&counter, start, minutes))
 		}
 	}

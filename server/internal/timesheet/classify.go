@@ -66,48 +66,43 @@ func (p Period) ClassifyMembers(ctx context.Context, tx db.DBTX, memberIDs []uui
 }
 
 func (p Period) classifyRows(rows []db.ListCountedEntriesRow) (EntriesByMember, error) {
-	rowsByMember := map[uuid.UUID][]*db.ListCountedEntriesRow{}
-	for index := range rows {
-		rowsByMember[rows[index].MemberID] = append(rowsByMember[rows[index].MemberID], &rows[index])
-	}
 	exemptPolicy := p.Policy
 	exemptPolicy.Rule = overtime.None
 	defaultClassifier, exemptClassifier := overtime.NewClassifier(p.Policy), overtime.NewClassifier(exemptPolicy)
 
-	entriesByMember := make(EntriesByMember, len(rowsByMember))
-	for memberID, memberRows := range rowsByMember {
+	entriesByMember := make(EntriesByMember, len(rows))
+	for _, row := range rows {
+		entries, err := decodeEntries(row)
+		if err != nil {
+			return nil, err
+		}
 		classifier := defaultClassifier
-		if slices.Contains(p.ExemptMemberIDs, memberID) {
+		if slices.Contains(p.ExemptMemberIDs, row.MemberID) {
 			classifier = exemptClassifier
 		}
-		entries, err := p.classifyMemberRows(classifier, memberRows)
-		if err != nil {
-			return nil, fmt.Errorf("classify entries of member %s: %w", memberID, err)
+		// The entries before the period count toward the thresholds, but are paid with their own period.
+		classified := make([]ClassifiedEntry, 0, len(entries))
+		for index, split := range classifier.ClassifyEntries(entries) {
+			if workDate := row.WorkDates[index]; p.Contains(workDate) {
+				classified = append(classified, ClassifiedEntry{WorkDate: workDate, Split: split})
+			}
 		}
-		if len(entries) > 0 {
-			entriesByMember[memberID] = entries
+		if len(classified) > 0 {
+			entriesByMember[row.MemberID] = classified
 		}
 	}
 	return entriesByMember, nil
 }
 
-// classifyMemberRows counts all rows toward the thresholds, and returns only those whose work date is in the period.
-func (p Period) classifyMemberRows(classifier *overtime.Classifier, rows []*db.ListCountedEntriesRow) ([]ClassifiedEntry, error) {
-	slices.SortFunc(rows, func(a, b *db.ListCountedEntriesRow) int { return a.StartAt.Compare(b.StartAt) })
-	entries := make([]overtime.Entry, len(rows))
-	for index, row := range rows {
-		entries[index] = overtime.Entry{Start: row.StartAt, WorkedMinutes: row.WorkedMinutes}
-		if row.Breaks != nil {
-			if err := json.Unmarshal(row.Breaks, &entries[index].Breaks); err != nil {
-				return nil, fmt.Errorf("decode breaks: %w", err)
+func decodeEntries(row db.ListCountedEntriesRow) ([]overtime.Entry, error) {
+	entries := make([]overtime.Entry, len(row.Starts))
+	for index, start := range row.Starts {
+		entries[index] = overtime.Entry{Start: start, WorkedMinutes: row.WorkedMinutes[index]}
+		if breaks := row.Breaks[index]; breaks != nil {
+			if err := json.Unmarshal(breaks, &entries[index].Breaks); err != nil {
+				return nil, fmt.Errorf("decode breaks of member %s at %s: %w", row.MemberID, start, err)
 			}
 		}
 	}
-	classified := make([]ClassifiedEntry, 0, len(rows))
-	for index, split := range classifier.ClassifyEntries(entries) {
-		if workDate := rows[index].WorkDate; p.Contains(workDate) {
-			classified = append(classified, ClassifiedEntry{WorkDate: workDate, Split: split})
-		}
-	}
-	return classified, nil
+	return entries, nil
 }
