@@ -16,6 +16,7 @@ import (
 	"arrivo/internal/live"
 	"arrivo/internal/organization"
 	"arrivo/internal/problem"
+	"arrivo/internal/request"
 	"arrivo/internal/timeentry"
 )
 
@@ -30,7 +31,7 @@ func Decide(
 		return api.CorrectionRequest{}, err
 	}
 	resolution := db.ResolveCorrectionParams{
-		ID: requestID, State: string(api.RequestStateRejected), TimeEntryID: stored.TimeEntryID,
+		ID: requestID, State: string(request.GetDecidedState(isApproved)), TimeEntryID: stored.TimeEntryID,
 		DeciderID: &actor.MemberID, DecisionNote: note, DecidedAt: &now,
 	}
 	if isApproved {
@@ -38,7 +39,7 @@ func Decide(
 		if err != nil {
 			return api.CorrectionRequest{}, err
 		}
-		resolution.State, resolution.TimeEntryID = string(api.RequestStateApproved), &entry.ID
+		resolution.TimeEntryID = &entry.ID
 	}
 	return resolveRequest(ctx, tx, stored, resolution)
 }
@@ -62,10 +63,10 @@ func getPending(ctx context.Context, tx pgx.Tx, orgID, requestID uuid.UUID) (db.
 	if errors.Is(err, pgx.ErrNoRows) {
 		return stored, problem.NewNotFound("request", requestID)
 	}
-	if err == nil && api.RequestState(stored.State) != api.RequestStatePending {
-		return stored, problem.NewConflict("request_not_pending", "request %s is %s", requestID, stored.State)
+	if err != nil {
+		return stored, fmt.Errorf("read correction %s: %w", requestID, err)
 	}
-	return stored, err
+	return stored, request.CheckPending(requestID, stored.State)
 }
 
 func applyCorrection(

@@ -19,6 +19,7 @@ import (
 	"arrivo/internal/notification"
 	"arrivo/internal/organization"
 	"arrivo/internal/problem"
+	"arrivo/internal/request"
 	"arrivo/internal/timeentry"
 )
 
@@ -28,7 +29,7 @@ const maxPendingCount = 100
 // submitCorrection returns the stored request when a retry repeats its id.
 func submitCorrection(
 	ctx context.Context, env *app.Environment, actor identity.Actor, input api.CorrectionInput,
-) (request api.CorrectionRequest, err error) {
+) (submitted api.CorrectionRequest, err error) {
 	now := env.Now()
 	err = pgx.BeginFunc(ctx, env.Pool, func(tx pgx.Tx) error {
 		requester, err := member.Lock(ctx, tx, actor.OrgID, actor.MemberID)
@@ -36,23 +37,26 @@ func submitCorrection(
 			return err
 		}
 		existing, err := db.New(tx).GetCorrection(ctx, db.GetCorrectionParams{ID: input.ID, OrgID: actor.OrgID})
-		if errors.Is(err, pgx.ErrNoRows) {
-			err = createRequest(ctx, tx, env, actor, requester.DisplayName, input, now)
-		} else if err == nil && existing.MemberID != actor.MemberID {
-			err = newIDInUse(input.ID)
-		}
-		if err != nil {
+		if err != nil && !errors.Is(err, pgx.ErrNoRows) {
 			return err
 		}
-		request, err = getRequest(ctx, tx, actor.OrgID, input.ID)
+		if isRetry := err == nil && existing.MemberID == actor.MemberID; !isRetry {
+			if err := createRequest(ctx, tx, env, actor, requester.DisplayName, input, now); err != nil {
+				return err
+			}
+		}
+		submitted, err = getRequest(ctx, tx, actor.OrgID, input.ID)
 		return err
 	})
-	return request, err
+	return submitted, err
 }
 
 func createRequest(
 	ctx context.Context, tx pgx.Tx, env *app.Environment, actor identity.Actor, requesterName string, input api.CorrectionInput, now time.Time,
 ) error {
+	if err := request.CheckIDUnused(ctx, tx, input.ID); err != nil {
+		return err
+	}
 	pendingCount, err := db.New(tx).CountPendingCorrectionsOfMember(ctx, db.CountPendingCorrectionsOfMemberParams{
 		OrgID: actor.OrgID, MemberID: actor.MemberID,
 	})
@@ -69,8 +73,6 @@ func createRequest(
 	switch err := db.New(tx).InsertCorrection(ctx, row); {
 	case database.IsConstraintViolation(err, "correction_requests_pending_entry_idx"):
 		return problem.NewConflict("correction_pending", "entry %s already has a pending correction", input.TimeEntryID)
-	case database.IsConstraintViolation(err, "correction_requests_pkey"):
-		return newIDInUse(input.ID)
 	case err != nil:
 		return fmt.Errorf("insert correction: %w", err)
 	}
@@ -115,8 +117,4 @@ func buildRow(ctx context.Context, tx pgx.Tx, actor identity.Actor, input api.Co
 	}
 	row.ScheduledStart, row.ScheduledEnd, err = findScheduledTimes(ctx, tx, org, actor.MemberID, proposal)
 	return row, err
-}
-
-func newIDInUse(requestID uuid.UUID) error {
-	return problem.NewConflict("id_in_use", "id %s belongs to another request", requestID).WithField("id")
 }

@@ -51,7 +51,7 @@ func TestSubmissionRefusesIDOfAnotherMembersRequest(t *testing.T) {
 	f.submitCorrection(input)
 
 	for _, other := range []*servertest.Member{f.CreateStaff(), f.CreateOrganization("Other").CreateStaff()} {
-		servertest.RequireProblem(t, other.Post("/corrections", input), http.StatusConflict, "id_in_use")
+		servertest.RequireProblem(t, other.Post("/corrections", input), http.StatusConflict, "request_id_in_use")
 	}
 }
 
