@@ -1,3 +1,69 @@
 import type { hours as english } from '../en/hours';
 
-export const hours: typeof english = {};
+export const hours: typeof english = {
+  title: 'Horas',
+  ranges: { week: 'Semana', period: 'Periodo de pago' },
+  previous: { week: 'Semana anterior', period: 'Periodo de pago anterior' },
+  next: { week: 'Semana siguiente', period: 'Periodo de pago siguiente' },
+  current: { week: 'Ir a esta semana', period: 'Ir a este periodo de pago' },
+  thisWeek: 'esta semana',
+  thisPeriod: 'este periodo',
+  lastDay: 'último día',
+  summary: {
+    regular: '%{duration} normales',
+    overtime: '%{duration} extra',
+    doubleTime: '%{duration} dobles',
+    scheduled: 'de %{duration} programadas',
+    running: '+ %{duration} del turno en curso',
+    unsent: 'Incluye marcaciones sin enviar',
+    chartLabel: 'Horas por día: %{days}',
+    chartEmpty: 'ninguna',
+  },
+  day: {
+    soFar: '%{duration} hasta ahora',
+    scheduledWithoutEntry: '%{duration} programadas, sin registro',
+    addShift: 'Agregar turno',
+    addShiftOn: 'Agregar turno el %{date}',
+    missingShift: 'Turno faltante · %{times}',
+    flagCount: { one: '1 nota', other: '%{count} notas' },
+  },
+  timeOff: { vacation: 'Vacaciones', sick: 'Enfermedad', unpaid: 'Permiso sin pago', other: 'Tiempo libre' },
+  addMissingShift: 'Agregar un turno faltante',
+  empty: {
+    title: 'Aún no hay horas',
+    own: 'Tus turnos aparecen aquí al marcar la entrada. ¿Trabajaste sin marcar? Agrega el turno.',
+    member: 'Los turnos aparecen aquí cuando marca la entrada. También puedes agregarle un registro.',
+  },
+  confirm: {
+    action: 'Confirmar para nómina',
+    done: 'Horas confirmadas para nómina',
+    confirmedTitle: 'Confirmado para nómina',
+    confirmedDetail: '%{duration}, confirmado el %{date}',
+    ready: 'Al confirmar, indicas a nómina que %{duration} es correcto.',
+    closed: 'Nómina ya cerró este periodo. Cualquier cambio pasa al siguiente.',
+    promptTitle: 'Confirma tus horas del %{dates}',
+    promptDetail: 'Tienes %{duration} por revisar',
+    blockReasons: {
+      period_not_ended: 'Podrás confirmar desde el %{date}, último día del periodo.',
+      open_entry: 'Podrás confirmar después de marcar la salida.',
+      missing_clock_out: 'Podrás confirmar cuando tu turno del %{date} tenga salida.',
+      pending_correction: 'Podrás confirmar cuando se decida tu corrección del %{date}.',
+    },
+    errors: {
+      totalChanged: 'Tus horas acaban de cambiar. Revisa el nuevo total y confirma de nuevo.',
+      unsent: 'Hay marcaciones sin enviar. Confirma cuando vuelvas a tener conexión.',
+    },
+  },
+  timesheet: {
+    title: 'Hoja de horas',
+    addEntry: 'Agregar registro',
+    notConfirmed: 'Aún sin confirmar',
+    notConfirmedReasons: {
+      none: 'Puede confirmar desde Horas.',
+      period_not_ended: 'Podrá confirmar desde el %{date}.',
+      open_entry: 'Sigue en turno.',
+      missing_clock_out: 'El turno del %{date} no tiene salida.',
+      pending_correction: 'La corrección del %{date} espera una decisión.',
+    },
+  },
+};

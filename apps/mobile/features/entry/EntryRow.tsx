@@ -1,0 +1,38 @@
+import type { TimeEntry } from '@arrivo/api-client';
+import type { ReactNode } from 'react';
+
+import { Badge } from '@/components/ui/Badge';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { getText } from '@/lib/i18n';
+import { useFormatter } from '@/lib/time/context';
+import { formatDuration } from '@/lib/time/formatter';
+
+import { findStatusBadge } from './entryBadges';
+import { formatEntryTimes } from './entryTimes';
+import { openEntry } from './navigation';
+
+/** A row of a ListCard that opens the entry. `children`, such as an EntryTimeline, go below the text. */
+export function EntryRow({ entry, children }: { entry: TimeEntry; children?: ReactNode }) {
+  const formatter = useFormatter();
+  const statusBadge = findStatusBadge(entry);
+
+  return (
+    <Row
+      title={entry.siteName ?? getText('entry.noSite')}
+      subtitle={`${formatEntryTimes(entry, formatter)} · ${getText(`entry.sources.${entry.source}`)}`}
+      trailing={
+        statusBadge ? (
+          <Badge {...statusBadge} />
+        ) : (
+          <Text weight="semibold" isTabular>
+            {formatDuration(entry.workedMinutes)}
+          </Text>
+        )
+      }
+      onPress={() => openEntry(entry.id)}
+    >
+      {children}
+    </Row>
+  );
+}
