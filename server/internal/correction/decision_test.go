@@ -2,7 +2,6 @@ package correction_test
 
 import (
 	"net/http"
-	"sync"
 	"testing"
 	"time"
 
@@ -167,13 +166,9 @@ func TestSimultaneousApprovalsAddOneEntry(t *testing.T) {
 	f := newFixture(t)
 	request := f.submitCorrection(f.newMissingShift("2027-02-01 08:00", "2027-02-01 16:00"))
 
-	statuses := make([]int, 2)
-	var group sync.WaitGroup
-	for index := range statuses {
-		group.Go(func() { statuses[index] = f.postDecision(request.ID, "approve").Status })
-	}
-	group.Wait()
+	responses := servertest.SendConcurrently(2, func(int) servertest.Response { return f.postDecision(request.ID, "approve") })
 
-	assert.ElementsMatch(t, []int{http.StatusOK, http.StatusConflict}, statuses)
+	assert.Equal(t, 1, servertest.CountStatus(responses, http.StatusOK))
+	assert.Equal(t, 1, servertest.CountStatus(responses, http.StatusConflict))
 	assert.Equal(t, 1, f.QueryInt(`SELECT count(*) FROM time_entries`))
 }

@@ -2,7 +2,6 @@ package timeentry_test
 
 import (
 	"net/http"
-	"sync"
 	"testing"
 
 	"github.com/google/uuid"
@@ -135,14 +134,10 @@ func TestSimultaneousEditsOfOneVersionApplyOnce(t *testing.T) {
 	t.Parallel()
 	f := newEditFixture(t)
 
-	statuses := make([]int, 2)
-	var group sync.WaitGroup
-	for index := range statuses {
-		group.Go(func() { statuses[index] = f.manager.Put(f.entryPath, f.newLaterEnd()).Status })
-	}
-	group.Wait()
+	responses := servertest.SendConcurrently(2, func(int) servertest.Response { return f.manager.Put(f.entryPath, f.newLaterEnd()) })
 
-	assert.ElementsMatch(t, []int{http.StatusOK, http.StatusConflict}, statuses)
+	assert.Equal(t, 1, servertest.CountStatus(responses, http.StatusOK))
+	assert.Equal(t, 1, servertest.CountStatus(responses, http.StatusConflict))
 }
 
 func TestVoidedEntryCannotBeEdited(t *testing.T) {
