@@ -66,8 +66,10 @@ export function FakeMapView(props: MapViewProps) {
       onLayout={(event) => setLayout(event.nativeEvent.layout)}
       onPress={(event) => {
         // react-native-web passes the DOM's click event.
-        const { offsetX = layout.width / 2, offsetY = layout.height / 2 } = (event?.nativeEvent ??
-          {}) as Partial<MouseEvent>;
+        const { offsetX = layout.width / 2, offsetY = layout.height / 2 } = (event?.nativeEvent ?? {}) as {
+          offsetX?: number;
+          offsetY?: number;
+        };
         props.onPress?.(toPoint(offsetX, offsetY));
       }}
     >
