@@ -13,7 +13,7 @@ import (
 type Seeder func(ctx context.Context, env *app.Environment, emailDomain string) (uuid.UUID, error)
 
 // Seeders holds each kind of organization by name.
-var Seeders = map[string]Seeder{"empty": seedEmpty, "basic": seedBasic, "demo": seedBasic}
+var Seeders = map[string]Seeder{"empty": seedEmpty, "basic": seedBasic, "demo": seedDemo, "large": seedLarge}
 
 // Login is a member of the demo organization to sign in as.
 type Login struct {
@@ -26,5 +26,7 @@ func ListLogins(emailDomain string) []Login {
 	return []Login{
 		{Email: "maya@" + emailDomain, Description: "Staff, due at work now"},
 		{Email: "dana@" + emailDomain, Description: "Manager and admin"},
+		{Email: "sam@" + emailDomain, Description: "Staff with a missing clock-out"},
+		{Email: "noah@" + emailDomain, Description: "Invited, never signed in"},
 	}
 }
