@@ -1,7 +1,10 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 
+import { ClockServiceContext } from '@/features/clock/hooks';
+import { ShiftStateRefresher } from '@/features/clock/ShiftStateRefresher';
 import { SessionServiceContext } from '@/features/session/context';
 import type { Adapters } from '@/lib/adapters';
 import { AdaptersContext } from '@/lib/adapters/context';
@@ -18,17 +21,21 @@ interface ServicesProviderProps {
 export function ServicesProvider({ adapters, services, children }: ServicesProviderProps) {
   useEffect(() => adapters.appState.subscribe((isForeground) => focusManager.setFocused(isForeground)), [adapters]);
   useEffect(() => adapters.network.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [adapters]);
+  const isSignedIn = useStore(services.session.store, ({ status }) => status === 'signedIn');
 
   return (
     <AdaptersContext value={adapters}>
       <ApiContext value={services.api}>
         <SessionServiceContext value={services.session}>
-          <PersistQueryClientProvider
-            client={services.queryCache.client}
-            persistOptions={services.queryCache.persistOptions}
-          >
-            {children}
-          </PersistQueryClientProvider>
+          <ClockServiceContext value={services.clock}>
+            <PersistQueryClientProvider
+              client={services.queryCache.client}
+              persistOptions={services.queryCache.persistOptions}
+            >
+              {isSignedIn && <ShiftStateRefresher />}
+              {children}
+            </PersistQueryClientProvider>
+          </ClockServiceContext>
         </SessionServiceContext>
       </ApiContext>
     </AdaptersContext>

@@ -1,8 +1,9 @@
 import { createApiClient } from '@arrivo/api-client';
 
+import { createClockService } from '@/features/clock/clockService';
 import { createSessionService } from '@/features/session/sessionService';
 import type { ServiceAdapters } from '@/lib/adapters';
-import { createQueryCache } from '@/lib/api/queryCache';
+import { createQueryCache, invalidateResources } from '@/lib/api/queryCache';
 import { getLanguage, selectLanguage } from '@/lib/i18n';
 
 export type Services = ReturnType<typeof createServices>;
@@ -19,6 +20,12 @@ export function createServices(adapters: ServiceAdapters) {
   });
   const queryCache = createQueryCache(adapters.storage);
   session.addListener({ onStart: queryCache.clear, onEnd: queryCache.clear });
+  const clock = createClockService({
+    adapters,
+    api,
+    session,
+    onEntriesChanged: () => void invalidateResources(queryCache.client, ['entries', 'hours']),
+  });
 
-  return { api, queryCache, session };
+  return { api, clock, queryCache, session };
 }

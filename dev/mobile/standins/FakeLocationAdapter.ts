@@ -12,6 +12,8 @@ export interface FakeLocationState {
   accuracyM: number;
   /** False makes position reads hang, as they do indoors. */
   hasFix: boolean;
+  /** How old the returned positions are. */
+  positionAgeMs?: number;
   regions: Region[];
 }
 
@@ -64,16 +66,9 @@ export class FakeLocationAdapter implements LocationAdapter {
 
   hasRegisteredRegions = async (): Promise<boolean> => this.state.regions.length > 0;
 
-  getLastKnownPosition = async (_maxAgeMs: number): Promise<Position | undefined> => undefined;
+  getLastKnownPosition = async (_maxAgeMs: number): Promise<Position | undefined> => this.readPosition();
 
-  getCurrentPosition = async (): Promise<Position> => {
-    const { status, point, accuracyM, hasFix } = this.state;
-    if (!status.areServicesEnabled || status.permission === 'denied' || status.permission === 'undetermined') {
-      throw new Error('location is unavailable');
-    }
-    this.positionReadCount += 1;
-    return hasFix ? { ...point, accuracyM, timestamp: this.clock.now(), isMocked: false } : new Promise(() => {});
-  };
+  getCurrentPosition = async (): Promise<Position> => this.readPosition() ?? new Promise(() => {});
 
   updateState(changes: Partial<FakeLocationState>): void {
     this.state = { ...this.state, ...changes };
@@ -104,6 +99,16 @@ export class FakeLocationAdapter implements LocationAdapter {
       .then(() => this.handler?.(event))
       .finally(() => this.deliveries.delete(delivery));
     this.deliveries.add(delivery);
+  }
+
+  private readPosition(): Position | undefined {
+    const { status, point, accuracyM, hasFix, positionAgeMs = 0 } = this.state;
+    if (!status.areServicesEnabled || status.permission === 'denied' || status.permission === 'undetermined') {
+      throw new Error('location is unavailable');
+    }
+    if (!hasFix) return undefined;
+    this.positionReadCount += 1;
+    return { ...point, accuracyM, timestamp: this.clock.now() - positionAgeMs, isMocked: false };
   }
 
   private replayRegions(): void {

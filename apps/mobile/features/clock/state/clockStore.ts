@@ -1,0 +1,65 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+
+import type { LocationStatus, NotificationPermission, ServiceAdapters } from '@/lib/adapters';
+import { createStoredValue } from '@/lib/storage/storedValue';
+
+import type { ClockEvent, Transition } from '../decisions/events';
+import { reduceClock } from '../decisions/reduceClock';
+import { clockStateSchema, createEmptyState, type ClockState } from './clockState';
+
+export type LoadStatus = 'loading' | 'failed' | 'ready';
+
+export interface PermissionStatus {
+  location: LocationStatus;
+  notifications: NotificationPermission;
+  isBackgroundRefreshAvailable: boolean;
+}
+
+export interface ClockMirror {
+  loadStatus: LoadStatus;
+  /** The last saved state. It is empty until storage has been read. */
+  state: ClockState;
+  permissions?: PermissionStatus;
+  isSyncing: boolean;
+  hasLastSyncFailed: boolean;
+}
+
+export type ClockStore = ReturnType<typeof createClockStore>;
+
+/** Storage is the source of truth: a state reaches `mirror`, and so the screens, only after it is saved. */
+export function createClockStore({ storage, clock, device }: ServiceAdapters) {
+  const storedState = createStoredValue(storage, 'clock', clockStateSchema);
+  const mutex = new Mutex();
+  const mirror = createStore<ClockMirror>(() => ({
+    loadStatus: 'loading',
+    state: createEmptyState(''),
+    isSyncing: false,
+    hasLastSyncFailed: false,
+  }));
+  let savedState: ClockState | undefined;
+
+  /** Applies one event and saves the result. Rejects, having changed nothing, when storage fails. */
+  function commit(event: ClockEvent): Promise<Transition> {
+    return mutex.runExclusive(async () => {
+      savedState ??= (await storedState.read()) ?? (await saveInitialState());
+      const transition = reduceClock(savedState, event, { now: clock.now(), createUuid: device.createUuid });
+      if (transition.state !== savedState) await storedState.write(transition.state);
+      savedState = transition.state;
+      mirror.setState({ loadStatus: 'ready', state: savedState });
+      return transition;
+    });
+  }
+
+  async function saveInitialState(): Promise<ClockState> {
+    const state = createEmptyState(device.createUuid());
+    await storedState.write(state);
+    return state;
+  }
+
+  function getState(): ClockState {
+    return mirror.getState().state;
+  }
+
+  return { mirror, commit, getState };
+}
