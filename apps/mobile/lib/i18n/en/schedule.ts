@@ -1,1 +1,68 @@
-export const schedule = {};
+export const schedule = {
+  title: 'Schedule',
+  titleWithName: 'Schedule for %{name}',
+  saved: 'Schedule saved',
+  everyDay: 'Every day',
+  anySite: 'Any of their sites',
+  overnightRange: '%{range} next day',
+  noSite: 'They have no site yet. Choose one in a shift so automatic clock-in can work.',
+  archivedSite: 'This site is archived. Choose another one.',
+  unassignedSite: 'They were taken off this site. Save the shift to add them back, or choose another site.',
+  summary: { none: 'No schedule yet', datesOnly: 'Single dates only' },
+  weekly: {
+    title: 'Every week',
+    total: 'a week',
+    add: 'Add weekly shift',
+    edit: 'Edit weekly shift',
+    empty: {
+      title: 'No weekly shifts yet',
+      message: 'Add their usual hours. Their phone only checks location around scheduled shifts.',
+    },
+  },
+  dated: {
+    title: 'Single dates',
+    add: 'Change one date',
+    empty: 'Give a day off or different hours on one date, without changing the week.',
+    shift: {
+      label: 'Other hours',
+      hint: 'Replaces the weekly shifts on this date. Add the date twice for a split shift.',
+    },
+    dayOff: { label: 'Day off', hint: 'No shift starts on this date.' },
+  },
+  fields: {
+    days: 'Days',
+    date: 'Date',
+    start: 'Start',
+    end: 'End',
+    site: 'Site',
+    overnight: '%{duration}, ending the next day',
+  },
+  delete: {
+    button: 'Delete',
+    title: 'Delete from the schedule?',
+    keep: 'Keep it',
+    weeklyMessage: 'The shift goes from every week. Hours already worked stay.',
+    datedMessage: 'With no other change on that date, the weekly shifts apply again.',
+  },
+  copy: {
+    title: 'Copy to other people',
+    hint: 'This replaces their weekly shifts and adds them to these sites. Their single dates stay.',
+    submit: { one: 'Copy to 1 person', other: 'Copy to %{count} people' },
+    done: { one: 'Copied to 1 person', other: 'Copied to %{count} people' },
+  },
+  errors: {
+    overlap: 'This overlaps another shift. Change the days or the times.',
+    noWeekday: 'Choose at least one day.',
+    pastDate: 'Choose today or a later date.',
+  },
+  mine: {
+    title: 'My shifts',
+    now: 'Now',
+    today: 'Today',
+    timeOff: 'Time off',
+    empty: {
+      title: 'No shifts in the next four weeks',
+      message: 'Your manager sets your schedule. You can still clock in by hand.',
+    },
+  },
+};

@@ -1,1 +1,51 @@
-export const settings = {};
+export const settings = {
+  title: 'Company settings',
+  saved: 'Settings saved',
+  minutesUnit: 'min',
+  adminOnly: {
+    title: 'Only admins change settings',
+    message: 'Ask an admin to make the change, or to make you an admin.',
+  },
+  sections: { pay: 'Pay', clocking: 'Clocking' },
+  fields: {
+    name: 'Company name',
+    timezone: 'Time zone',
+    payPeriodKind: 'Pay period',
+    payPeriodAnchor: 'First day of a period',
+    weekStartDay: 'Week starts on',
+    undoWindowMin: 'Time to undo',
+    maxPaidBreakMinutes: 'Paid breaks up to',
+  },
+  hints: {
+    timezone: 'Schedules and days follow this zone. Past shifts keep their dates.',
+    payPeriodAnchor: 'Any period will do, past or future.',
+    weekStartDay: 'Weekly hours and overtime count from this day.',
+    undoWindowMin: 'How long people can undo an automatic clock-in or clock-out.',
+    maxPaidBreakMinutes: 'Longer breaks are unpaid. With 0, no break is paid. Applies to breaks from now on.',
+  },
+  payPeriodKinds: {
+    weekly: 'Every week',
+    biweekly: 'Every two weeks',
+    semimonthly: 'Twice a month (1st and 16th)',
+    monthly: 'Every month',
+  },
+  preview: {
+    current: 'Now',
+    dayCount: { one: '1 day', other: '%{count} days' },
+    effectiveFrom: 'The change starts on %{date}, after the current period. The first new period may be shorter.',
+  },
+  payroll: { title: 'Overtime and payroll files', hint: 'Overtime rule and export codes' },
+  errors: {
+    nameRequired: 'Enter your company’s name.',
+    timezone: 'This time zone isn’t available. Choose a nearby city.',
+    minutesRange: 'Enter a whole number from %{min} to %{max}.',
+  },
+  checklist: {
+    title: 'Get your team started',
+    progress: '%{doneCount} of %{total} done',
+    hasSite: { title: 'Add your first site', hint: 'Mark a workplace on the map' },
+    hasInvitedMember: { title: 'Invite your team', hint: 'They sign in with their email' },
+    hasScheduledMember: { title: 'Set a schedule', hint: 'Give someone a site and their shifts' },
+    hasEntry: { title: 'See the first clock-in', hint: 'It happens when they arrive for a shift' },
+  },
+};

@@ -1,0 +1,1 @@
+export { MyShiftsScreen as default } from '@/features/schedule/MyShiftsScreen';

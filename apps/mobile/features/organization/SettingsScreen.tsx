@@ -1,0 +1,135 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useForm, type Control } from 'react-hook-form';
+
+import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FormError, FormSelectField, FormTextField } from '@/components/ui/FormFields';
+import { IconTile } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { showSnackbar } from '@/components/ui/snackbar';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useMe } from '@/features/session/context';
+import { useAdapters } from '@/lib/adapters/context';
+import { showSubmitError } from '@/lib/form/showSubmitError';
+import { getText } from '@/lib/i18n';
+import { formatWeekday } from '@/lib/time/formatter';
+
+import { PayPeriodFields } from './PayPeriodFields';
+import { useUpdateOrganization } from './queries';
+import {
+  selectChangedSettings,
+  settingsSchema,
+  toFormValues,
+  type Settings,
+  type SettingsFormValues,
+} from './settingsSchema';
+import { listTimeZoneOptions } from './timeZones';
+
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+const MINUTE_SETTINGS = ['undoWindowMin', 'maxPaidBreakMinutes'] as const;
+
+function SettingsFields({ control }: { control: Control<SettingsFormValues, unknown, Settings> }) {
+  const { device } = useAdapters();
+  const { organization } = useMe();
+  return (
+    <>
+      <FormTextField control={control} name="name" label={getText('settings.fields.name')} maxLength={100} />
+      <FormSelectField
+        control={control}
+        name="timezone"
+        label={getText('settings.fields.timezone')}
+        hint={getText('settings.hints.timezone')}
+        options={listTimeZoneOptions([organization.timezone, device.timeZone])}
+      />
+      <SectionHeader title={getText('settings.sections.pay')} />
+      <PayPeriodFields control={control} />
+      <FormSelectField
+        control={control}
+        name="weekStartDay"
+        label={getText('settings.fields.weekStartDay')}
+        hint={getText('settings.hints.weekStartDay')}
+        options={WEEKDAYS.map((value) => ({ value, label: formatWeekday(value) }))}
+      />
+      <ListCard>
+        <Row
+          title={getText('settings.payroll.title')}
+          subtitle={getText('settings.payroll.hint')}
+          leading={<IconTile name="wallet-outline" />}
+          onPress={() => router.push('/payroll-settings')}
+        />
+      </ListCard>
+      <SectionHeader title={getText('settings.sections.clocking')} />
+      {MINUTE_SETTINGS.map((name) => (
+        <FormTextField
+          key={name}
+          control={control}
+          name={name}
+          label={getText(`settings.fields.${name}`)}
+          hint={getText(`settings.hints.${name}`)}
+          suffix={getText('settings.minutesUnit')}
+          keyboardType="number-pad"
+          maxLength={3}
+        />
+      ))}
+    </>
+  );
+}
+
+function SettingsForm() {
+  const { organization } = useMe();
+  const updateOrganization = useUpdateOrganization();
+  // Fields that the admin has not edited follow the stored settings, which the payroll settings screen also changes.
+  const form = useForm({
+    resolver: zodResolver(settingsSchema),
+    values: toFormValues(organization),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const leaveScreen = useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
+
+  const saveSettings = form.handleSubmit(async (settings) => {
+    try {
+      await updateOrganization.mutateAsync(selectChangedSettings(settings, organization));
+      showSnackbar(getText('settings.saved'));
+      leaveScreen();
+    } catch (error) {
+      showSubmitError(form, error, { invalid_timezone: 'settings.errors.timezone' });
+    }
+  }, showInvalidFields);
+
+  /** The field may be scrolled out of view. */
+  function showInvalidFields() {
+    showSnackbar(getText('ui.errors.invalid'));
+  }
+
+  return (
+    <DetailScreen
+      accent="manager"
+      title={getText('settings.title')}
+      footer={
+        <>
+          <FormError control={form.control} />
+          <Button label={getText('ui.actions.save')} onPress={saveSettings} />
+        </>
+      }
+    >
+      <SettingsFields control={form.control} />
+    </DetailScreen>
+  );
+}
+
+export function SettingsScreen() {
+  if (useMe().member.isAdmin) return <SettingsForm />;
+  return (
+    <DetailScreen accent="manager" title={getText('settings.title')}>
+      <EmptyState
+        icon="lock-closed-outline"
+        title={getText('settings.adminOnly.title')}
+        message={getText('settings.adminOnly.message')}
+      />
+    </DetailScreen>
+  );
+}
