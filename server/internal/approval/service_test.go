@@ -2,7 +2,6 @@ package approval_test
 
 import (
 	"net/http"
-	"sync"
 	"testing"
 
 	"github.com/google/uuid"
@@ -64,14 +63,12 @@ func TestFirstOfSimultaneousDecisionsWins(t *testing.T) {
 	managers := []*servertest.Member{server.CreateManager(), server.CreateManager()}
 
 	for _, id := range requestEachKind(t, server, server.CreateStaff()) {
-		statuses := make([]int, len(managers))
-		var group sync.WaitGroup
-		for index, manager := range managers {
-			group.Go(func() { statuses[index] = manager.PostDecision(id, api.DecisionApprove).Status })
-		}
-		group.Wait()
+		responses := servertest.SendConcurrently(len(managers), func(index int) servertest.Response {
+			return managers[index].PostDecision(id, api.DecisionApprove)
+		})
 
-		require.ElementsMatch(t, []int{http.StatusOK, http.StatusConflict}, statuses)
+		require.Equal(t, 1, servertest.CountStatus(responses, http.StatusOK))
+		require.Equal(t, 1, servertest.CountStatus(responses, http.StatusConflict))
 	}
 	require.Equal(t, 1, server.QueryInt(`SELECT count(*) FROM sites`))
 }

@@ -70,7 +70,7 @@ var catalogs = map[api.Language]catalog{
 		dateFormat:   "%[2]d %[1]s",
 		rangeFormat:  "%s al %s",
 		noteFormat:   "Comentario: “%s”",
-		unknownActor: "Un gerente",
+		unknownActor: "Un encargado",
 		mailFootnote: "Recibes este correo porque %s usa Arrivo para registrar tus horas.",
 	},
 }
