@@ -1,1 +1,30 @@
-export const inbox = {};
+export const inbox = {
+  title: 'Inbox',
+  buttonLabel: { one: 'Inbox, 1 unread', other: 'Inbox, %{count} unread' },
+  unread: 'New',
+  markAllRead: 'Mark all as read',
+  unknownActor: 'A manager',
+  empty: { title: 'Nothing here yet', message: 'Decisions on your requests and changes to your hours show up here.' },
+  notices: {
+    reconfirm: { title: 'Confirm your hours again', body: 'Your hours for %{dates} changed after you confirmed them.' },
+    confirmReminder: {
+      title: 'Time to confirm your hours',
+      body: 'Check your hours for %{dates} and confirm them for payroll.',
+    },
+    correctionSubmitted: { title: 'Correction to review', body: '%{actor} asked to correct a shift.' },
+    timeOffSubmitted: { title: 'Time off to review', body: '%{actor} asked for %{dates} off.' },
+    siteSubmitted: { title: 'Site to review', body: '%{actor} asked to add %{site}.' },
+    correctionApproved: { title: 'Correction approved', body: '%{actor} approved your correction for %{dates}.' },
+    correctionRejected: { title: 'Correction rejected', body: '%{actor} rejected your correction for %{dates}.' },
+    timeOffApproved: { title: 'Time off approved', body: '%{actor} approved your time off for %{dates}.' },
+    timeOffRejected: { title: 'Time off rejected', body: '%{actor} rejected your time off for %{dates}.' },
+    siteApproved: { title: 'Site approved', body: '%{actor} approved %{site}. You can clock in there now.' },
+    siteRejected: { title: 'Site rejected', body: '%{actor} rejected your request to add %{site}.' },
+    entryChanged: { title: 'Your hours changed', body: '%{actor} changed your hours for %{dates}.' },
+    timeOffShortened: { title: 'Time off shortened', body: '%{actor} shortened your time off. It is now %{dates}.' },
+    timeOffCancelled: { title: 'Time off cancelled', body: '%{actor} cancelled your time off for %{dates}.' },
+    timeOffWithdrawn: { title: 'Time off withdrawn', body: '%{actor} no longer takes %{dates} off.' },
+    scheduleChanged: { title: 'Your schedule changed', body: 'See your next shifts.' },
+    unknown: { title: 'New notice', body: 'Update Arrivo to read it.' },
+  },
+};
