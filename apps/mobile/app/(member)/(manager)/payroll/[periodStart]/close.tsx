@@ -1,0 +1,1 @@
+export { ClosePeriodScreen as default } from '@/features/payroll/ClosePeriodScreen';
