@@ -1,6 +1,1 @@
-import { TabScreen } from '@/components/ui/TabScreen';
-import { getText } from '@/lib/i18n';
-
-export default function Screen() {
-  return <TabScreen title={getText('ui.tabs.me')} />;
-}
+export { SignInScreen as default } from '@/features/auth/SignInScreen';

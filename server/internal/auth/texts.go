@@ -23,7 +23,7 @@ var textsByLanguage = map[api.Language]codeEmailTexts{
 	api.LanguageEs: {
 		Subject:     "Tu código de acceso a Arrivo",
 		Instruction: "Escribe este código en la app. Sirve una sola vez, durante los próximos %d minutos.",
-		Footnote:    "No compartas este código con nadie, ni siquiera con tu responsable. Si no lo pediste, puedes ignorar este correo.",
+		Footnote:    "No compartas este código con nadie, ni siquiera con tu encargado. Si no lo pediste, puedes ignorar este correo.",
 	},
 }
 

@@ -42,6 +42,6 @@ var textsByLanguage = map[api.Language]texts{
 		OpenApp:           "Abrir Arrivo",
 		InstallHint:       "¿No pasó nada? Instala Arrivo en tu teléfono, ábrela y escribe este correo.",
 		InvalidTitle:      "Esta invitación ya no está activa",
-		InvalidHint:       "Busca una invitación más reciente en tu correo o pide a tu responsable que te envíe otra.",
+		InvalidHint:       "Busca una invitación más reciente en tu correo o pide a tu encargado que te envíe otra.",
 	},
 }

@@ -36,6 +36,7 @@ export function createSessionService({ storage, secureStore, crashReporter }: Se
   const store = createStore<SessionState>(() => ({ status: 'loading' }));
   const listeners: SessionListener[] = [];
   const mutex = new Mutex();
+  let isSigningOut = false;
 
   function getCurrentMe(): Me | undefined {
     const state = store.getState();
@@ -49,14 +50,16 @@ export function createSessionService({ storage, secureStore, crashReporter }: Se
 
   /** Returns the signed-in member, reading storage on first use. Rejects when storage cannot be read. */
   async function loadSession(): Promise<Me | undefined> {
-    if (store.getState().status !== 'loading') return getCurrentMe();
-    const me = await storedSession.read();
-    if (store.getState().status === 'loading') {
-      publishState(me ? { status: 'signedIn', me } : { status: 'signedOut' });
-      // The keychain survives a reinstall and storage does not, so a token without a session is a leftover.
-      if (!me) await mutex.runExclusive(removeToken);
-    }
+    if (store.getState().status === 'loading') await mutex.runExclusive(restoreSession);
     return getCurrentMe();
+  }
+
+  async function restoreSession(): Promise<void> {
+    if (store.getState().status !== 'loading') return;
+    const me = await storedSession.read();
+    // The keychain survives a reinstall and storage does not, so a token without a session is a leftover.
+    if (!me) await removeToken();
+    publishState(me ? { status: 'signedIn', me } : { status: 'signedOut' });
   }
 
   function removeToken(): Promise<void> {
@@ -97,14 +100,38 @@ export function createSessionService({ storage, secureStore, crashReporter }: Se
     });
   }
 
+  /**
+   * Ends the session at the member's request, once `revokeOnServer` resolves.
+   * Other requests can get a 401 in between, which must not be reported as an expired session.
+   */
+  async function signOut(revokeOnServer: () => Promise<void>): Promise<void> {
+    isSigningOut = true;
+    try {
+      await revokeOnServer();
+      await endSession('signedOut');
+    } finally {
+      isSigningOut = false;
+    }
+  }
+
   /** Ends the session unless `refusedToken` belongs to an earlier one. */
   async function handleUnauthenticated(refusedToken: string): Promise<void> {
-    if (refusedToken === (await getToken())) await endSession('expired');
+    if (!isSigningOut && refusedToken === (await getToken())) await endSession('expired');
   }
 
   function addListener(listener: SessionListener): void {
     listeners.push(listener);
   }
 
-  return { store, loadSession, getToken, startSession, updateSession, endSession, handleUnauthenticated, addListener };
+  return {
+    store,
+    loadSession,
+    getToken,
+    startSession,
+    updateSession,
+    endSession,
+    signOut,
+    handleUnauthenticated,
+    addListener,
+  };
 }

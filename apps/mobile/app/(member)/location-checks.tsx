@@ -1,0 +1,1 @@
+export { LocationChecksScreen as default } from '@/features/privacy/LocationChecksScreen';
