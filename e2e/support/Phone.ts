@@ -36,6 +36,7 @@ export class Phone {
     await this.control('changeLocationSettings', { permission: 'always' });
     await this.control('changeNotificationSettings', 'granted');
     await this.control('signIn', this.company.getEmail(person));
+    await this.control('skipPermissionsScreen');
     await expect(this.page.getByRole('tablist').last()).toBeVisible();
     if (url !== '/') await this.control('openUrl', url);
   }

@@ -115,10 +115,11 @@ func prepareDemo(ctx context.Context, env *app.Environment) ([]demo.Login, error
 	if err := env.Pool.QueryRow(ctx, `SELECT EXISTS (SELECT FROM organizations)`).Scan(&hasOrganization); err != nil {
 		return nil, err
 	}
-	if !hasOrganization {
-		if _, err := demo.Seeders["demo"](ctx, env, demoEmailDomain); err != nil {
-			return nil, fmt.Errorf("seed demo data: %w", err)
-		}
+	var err error
+	if hasOrganization {
+		err = demo.KeepLoginsDue(ctx, env, demoEmailDomain)
+	} else {
+		_, err = demo.Seeders["demo"](ctx, env, demoEmailDomain)
 	}
-	return demo.ListLogins(demoEmailDomain), nil
+	return demo.ListLogins(demoEmailDomain), err
 }

@@ -18,7 +18,7 @@ declare global {
 }
 
 /** What a person and the OS can do to the phone from outside the app. */
-export function createPhoneControls(phone: BrowserPhone, { session }: Services) {
+export function createPhoneControls(phone: BrowserPhone, { clock, session }: Services) {
   const devServer = createDevServer(phone.api.baseUrl);
 
   /** The member switches away from the app and back. */
@@ -37,6 +37,7 @@ export function createPhoneControls(phone: BrowserPhone, { session }: Services) 
     syncClock,
     getSessionState: () => session.store.getState(),
     signIn: async (email: string) => session.startSession(await devServer.createSession(email)),
+    skipPermissionsScreen: clock.markPermissionPromptsShown,
     openUrl: (url: string) => router.push(url),
 
     arriveAt: (point: Point) => phone.location.moveTo(point),

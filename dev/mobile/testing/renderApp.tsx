@@ -30,6 +30,7 @@ export async function createSignedInApp(memberOverrides: Partial<Member> = {}): 
     member: app.server.member,
     organization: app.server.organization,
   });
+  await app.services.clock.markPermissionPromptsShown();
   return app;
 }
 

@@ -1,20 +1,23 @@
 import { useEffect, useState } from 'react';
-import { Animated, type EasingFunction } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, Animated, type EasingFunction } from 'react-native';
 
 /** Returns a value that runs from 0 to 1 every `durationMs`. It stays at 0 when the member prefers reduced motion. */
 export function useLoopingProgress(durationMs: number, easing: EasingFunction): Animated.Value {
   const [progress] = useState(() => new Animated.Value(0));
-  const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
-    if (isMotionReduced) return;
     const loop = Animated.loop(
       Animated.timing(progress, { toValue: 1, duration: durationMs, easing, useNativeDriver: true }),
     );
-    loop.start();
-    return () => loop.stop();
-  }, [durationMs, easing, isMotionReduced, progress]);
+    let isMounted = true;
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) => {
+      if (isMounted && !isMotionReduced) loop.start();
+    });
+    return () => {
+      isMounted = false;
+      loop.stop();
+    };
+  }, [durationMs, easing, progress]);
 
   return progress;
 }
