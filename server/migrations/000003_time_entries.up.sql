@@ -40,7 +40,8 @@ CREATE TABLE time_entries (
     CONSTRAINT time_entries_no_overlap
         EXCLUDE USING gist (member_id WITH =, tstzrange(start_at, end_at) WITH &&) WHERE (state = 'closed')
 );
-CREATE INDEX time_entries_member_start_idx ON time_entries (member_id, start_at);
+-- The last two columns order entries that start in the same minute, so that the latest is found without a sort.
+CREATE INDEX time_entries_member_start_idx ON time_entries (member_id, start_at, end_at, provisional_until NULLS FIRST);
 CREATE INDEX time_entries_member_open_idx ON time_entries (member_id, start_at) WHERE state = 'open';
 CREATE INDEX time_entries_org_work_date_idx ON time_entries (org_id, work_date);
 CREATE INDEX time_entries_coordinates_idx ON time_entries (start_at) WHERE clock_in_lat IS NOT NULL;

@@ -38,13 +38,15 @@ func (d *decider) applyIn(punch *db.PunchEvent) outcome {
 	}
 	d.finalizePendingExits(minute)
 
-	entry := d.openEntry(punch)
+	entry := d.buildEntry(punch)
 	if isDuringTimeOff {
 		addFlag(entry, api.EntryFlagDuringTimeOff)
 	} else {
 		d.addLocationFlags(entry, punch)
 	}
-	return d.commitChange(entry, punch)
+	d.addDeviceFlags(entry, punch)
+	d.recordInsert(entry)
+	return acceptPunch(entry)
 }
 
 // findRunningEntry returns the open entry that an `in` at minute joins or closes, or nil.
@@ -65,17 +67,17 @@ func (d *decider) finalizePendingExits(minute time.Time) {
 	for _, entry := range d.entries {
 		if timeentry.HasPendingExit(*entry, d.now) && !entry.StartAt.After(minute) {
 			entry.ProvisionalUntil = nil
-			d.recordWrite(entry)
+			d.recordUpdate(entry)
 		}
 	}
 }
 
-func (d *decider) openEntry(punch *db.PunchEvent) *db.TimeEntry {
+func (d *decider) buildEntry(punch *db.PunchEvent) *db.TimeEntry {
 	source := api.EntrySourceManual
 	if punch.Trigger == triggerGeofence {
 		source = api.EntrySourceAuto
 	}
-	entry := &db.TimeEntry{
+	return &db.TimeEntry{
 		// A name-based id keeps the decision deterministic. It is unique because a member's punches are.
 		ID:               uuid.NewSHA1(d.memberID, punch.DeviceEventID[:]),
 		OrgID:            d.orgID,
@@ -91,9 +93,8 @@ func (d *decider) openEntry(punch *db.PunchEvent) *db.TimeEntry {
 		ClockInLat:       punch.Lat,
 		ClockInLng:       punch.Lng,
 		ClockInAccuracyM: punch.AccuracyM,
+		Version:          1,
 	}
-	d.entries = append(d.entries, entry)
-	return entry
 }
 
 // isSameID reports whether a and b are equal or both nil.

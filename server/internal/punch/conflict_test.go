@@ -3,10 +3,12 @@ package punch_test
 import (
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"arrivo/internal/api"
+	"arrivo/internal/servertest"
 )
 
 // correctEnd stands in for a manager's edit of the member's only entry.
@@ -71,6 +73,19 @@ func TestConflictKeepsVersion(t *testing.T) {
 
 	assert.Equal(t, []string{"conflict end_mismatch"}, formatResults(response))
 	assert.Equal(t, expectedVersion, device.getOnlyEntry().Version)
+}
+
+func TestReplyNamesPendingCorrection(t *testing.T) {
+	t.Parallel()
+	device := newTestDevice(t)
+	in := device.sendShift(manual, "08:00", "16:00")
+	correction := servertest.RequireJSON[api.CorrectionRequest](t, device.Post("/corrections", api.CorrectionInput{
+		ID: uuid.New(), TimeEntryID: new(device.getOnlyEntry().ID), ProposedStart: in.At, ProposedEnd: device.parseTime("17:00"), Reason: "Stayed late.",
+	}))
+
+	response := device.sendPunches(device.newOut(manual, "17:00", in))
+
+	assert.Equal(t, &correction.ID, response.Entries[0].PendingCorrectionID)
 }
 
 func TestRealClockOutClearsConflictOfTooLongEntry(t *testing.T) {

@@ -29,12 +29,18 @@ type snapshot struct {
 type decision struct {
 	results    []api.PunchResult
 	newPunches []*db.PunchEvent
-	// entryWrites holds a copy of an entry after each change. Written in order, no two closed entries overlap at any step.
-	entryWrites []db.TimeEntry
+	// entryWrites has one item for each change. Written in order, no two closed entries overlap at any step.
+	entryWrites []entryWrite
 	// undoneEventIDs names the `in` punches whose stored coordinates must be erased.
 	undoneEventIDs []uuid.UUID
 	// changedWorkDates are the dates whose counted entries changed.
 	changedWorkDates []calendar.Date
+}
+
+// entryWrite is a copy of an entry just after a change.
+type entryWrite struct {
+	db.TimeEntry
+	isInsert bool
 }
 
 // outcome is the effect of one punch. entry is the one that it applied to or conflicted with, if any.
@@ -144,13 +150,8 @@ func (d *decider) findTargetEntry(punch *db.PunchEvent) (entry *db.TimeEntry, ta
 // commitChange records that punch changed the times, breaks or state of entry.
 func (d *decider) commitChange(entry *db.TimeEntry, punch *db.PunchEvent) outcome {
 	entry.Version++
-	if punch.IsMocked {
-		addFlag(entry, api.EntryFlagMockLocation)
-	}
-	if d.hasClockSkew(punch) {
-		addFlag(entry, api.EntryFlagClockSkew)
-	}
-	d.recordWrite(entry)
+	d.addDeviceFlags(entry, punch)
+	d.recordUpdate(entry)
 	return acceptPunch(entry)
 }
 
@@ -163,14 +164,22 @@ func (d *decider) markConflict(entry *db.TimeEntry, punch *db.PunchEvent, code s
 	case kindOut:
 		entry.ConflictEndAt = new(getMinute(punch))
 	}
-	d.recordWrite(entry)
+	d.recordUpdate(entry)
 	return outcome{status: statusConflict, code: code, entry: entry}
 }
 
-func (d *decider) recordWrite(entry *db.TimeEntry) {
-	write := *entry
-	write.Breaks, write.Flags = slices.Clone(entry.Breaks), slices.Clone(entry.Flags)
-	d.entryWrites = append(d.entryWrites, write)
+func (d *decider) recordInsert(entry *db.TimeEntry) {
+	d.entries = append(d.entries, entry)
+	d.entryWrites = append(d.entryWrites, entryWrite{TimeEntry: cloneEntry(*entry), isInsert: true})
+}
+
+func (d *decider) recordUpdate(entry *db.TimeEntry) {
+	d.entryWrites = append(d.entryWrites, entryWrite{TimeEntry: cloneEntry(*entry)})
+}
+
+func cloneEntry(entry db.TimeEntry) db.TimeEntry {
+	entry.Breaks, entry.Flags = slices.Clone(entry.Breaks), slices.Clone(entry.Flags)
+	return entry
 }
 
 func acceptPunch(entry *db.TimeEntry) outcome { return outcome{status: statusApplied, entry: entry} }

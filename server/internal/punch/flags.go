@@ -27,8 +27,14 @@ func addFlag(entry *db.TimeEntry, flag api.EntryFlag) {
 	}
 }
 
-func (d *decider) hasClockSkew(punch *db.PunchEvent) bool {
-	return d.sentAt.Sub(d.now).Abs() > maxClockSkew || punch.At.Sub(d.now) > maxClockSkew
+// addDeviceFlags adds the flags that any punch can raise.
+func (d *decider) addDeviceFlags(entry *db.TimeEntry, punch *db.PunchEvent) {
+	if punch.IsMocked {
+		addFlag(entry, api.EntryFlagMockLocation)
+	}
+	if d.sentAt.Sub(d.now).Abs() > maxClockSkew || punch.At.Sub(d.now) > maxClockSkew {
+		addFlag(entry, api.EntryFlagClockSkew)
+	}
 }
 
 func (d *decider) addLocationFlags(entry *db.TimeEntry, punch *db.PunchEvent) {

@@ -40,9 +40,9 @@ func loadRows(ctx context.Context, tx pgx.Tx, request batch) (*storedRows, error
 		rows.member, err = pgx.CollectOneRow(result, pgx.RowToStructByPos[db.LockPunchingMemberRow])
 		return err
 	})
-	queueRead(reads, &rows.punches, db.ListPunchesByEventID, request.memberID, bounds.eventIDs)
+	queueRead(reads, &rows.punches, db.ListPunchesByEventID, bounds.eventIDs, request.memberID)
 	queueRead(reads, &rows.entries, db.ListEntriesForPunches,
-		request.memberID, bounds.eventIDs, bounds.minAt, bounds.maxAt, bounds.undoCount)
+		request.memberID, bounds.minAt, bounds.maxAt, bounds.eventIDs, bounds.undoCount)
 	if len(bounds.siteIDs) > 0 {
 		queueRead(reads, &rows.sites, db.ListSitesOfPunches, request.orgID, bounds.siteIDs)
 	}

@@ -111,9 +111,9 @@ func checkInvariants(t *testing.T, data []byte) {
 	}
 	storedEntries := map[uuid.UUID]db.TimeEntry{}
 	for _, write := range decided.entryWrites {
-		storedEntries[write.ID] = write
-		checkBoundaries(t, write, punchMinutes)
-		checkNoOverlap(t, write, storedEntries)
+		storedEntries[write.ID] = write.TimeEntry
+		checkBoundaries(t, write.TimeEntry, punchMinutes)
+		checkNoOverlap(t, write.TimeEntry, storedEntries)
 	}
 	for _, entry := range state.entries {
 		require.Equal(t, *entry, storedEntries[entry.ID], "every change is written")

@@ -25,7 +25,11 @@ func storeDecision(ctx context.Context, tx pgx.Tx, request batch, entries entryS
 		writes.Queue(db.EraseUndonePunchCoordinates, request.memberID, eventID)
 	}
 	for _, write := range decided.entryWrites {
-		timeentry.QueuePunchedEntry(writes, write, &entries.findByID(&write.ID).WorkedMinutes)
+		if write.isInsert {
+			timeentry.QueuePunchInsert(writes, write.TimeEntry)
+		} else {
+			timeentry.QueuePunchUpdate(writes, write.TimeEntry, &entries.findByID(&write.ID).WorkedMinutes)
+		}
 	}
 	if len(decided.changedWorkDates) > 0 {
 		firstDate := slices.MinFunc(decided.changedWorkDates, calendar.Date.Sub)

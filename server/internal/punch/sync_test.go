@@ -12,6 +12,8 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"arrivo/internal/api"
+	"arrivo/internal/identity"
+	"arrivo/internal/punch"
 	"arrivo/internal/servertest"
 )
 
@@ -197,6 +199,18 @@ func TestBatchRecordsLastSync(t *testing.T) {
 	device.sendPunches(device.newIn(manual, "08:00"))
 
 	assert.Equal(t, 1, device.server.QueryInt(`SELECT count(*) FROM members WHERE last_sync_at = $1`, device.server.Clock.Now()))
+}
+
+func TestRemovalAfterSessionCheckRefusesBatch(t *testing.T) {
+	t.Parallel()
+	device := newTestDevice(t)
+	actor := identity.Actor{OrgID: device.server.Org.ID, MemberID: device.ID}
+	device.server.Exec(`UPDATE members SET status = 'removed'`)
+
+	_, err := punch.Submit(t.Context(), device.server.Env, actor, api.PunchBatch{Punches: []api.Punch{device.newIn(manual, "08:00")}})
+
+	require.ErrorContains(t, err, "unauthenticated")
+	assert.Zero(t, device.countStoredCoordinates())
 }
 
 func TestOrdinaryShiftInsertsNoJob(t *testing.T) {
