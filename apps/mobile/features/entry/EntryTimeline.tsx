@@ -1,7 +1,7 @@
 import type { TimeEntry } from '@arrivo/api-client';
 import { View } from 'react-native';
 
-import { useColors } from '@/lib/theme/useColors';
+import { useColors } from '@/lib/theme/useTheme';
 import { useNow } from '@/lib/time/useNow';
 
 import { listEntrySegments, type EntrySegment, type TimeSpan } from './entryTimes';

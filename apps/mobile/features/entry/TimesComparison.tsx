@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { getText } from '@/lib/i18n';
-import { useColors, useIsLargeText, type ColorName } from '@/lib/theme/useColors';
+import { useColors, useIsLargeText, type ColorName } from '@/lib/theme/useTheme';
 import { useFormatter } from '@/lib/time/context';
 import { formatDate, formatDuration } from '@/lib/time/formatter';
 
