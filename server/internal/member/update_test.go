@@ -2,7 +2,6 @@ package member_test
 
 import (
 	"net/http"
-	"sync"
 	"testing"
 
 	"github.com/google/uuid"
@@ -146,12 +145,11 @@ func TestLastAdminCannotBeDemoted(t *testing.T) {
 func TestConcurrentDemotionsLeaveOneAdmin(t *testing.T) {
 	t.Parallel()
 	server := servertest.New(t)
+	admins := []*servertest.Member{server.CreateAdmin(), server.CreateAdmin(), server.CreateAdmin()}
 
-	var group sync.WaitGroup
-	for _, admin := range []*servertest.Member{server.CreateAdmin(), server.CreateAdmin(), server.CreateAdmin()} {
-		group.Go(func() { patchMember(admin, admin, api.MemberUpdate{Role: new(api.RoleStaff)}) })
-	}
-	group.Wait()
+	servertest.SendConcurrently(len(admins), func(index int) servertest.Response {
+		return patchMember(admins[index], admins[index], api.MemberUpdate{Role: new(api.RoleStaff)})
+	})
 
 	require.Equal(t, 1, server.QueryInt(`SELECT count(*) FROM members WHERE is_admin`))
 }

@@ -2,7 +2,6 @@ package schedule_test
 
 import (
 	"net/http"
-	"sync"
 	"testing"
 	"time"
 
@@ -158,11 +157,9 @@ func TestConcurrentReplacementsDoNotMerge(t *testing.T) {
 	server := servertest.New(t)
 	manager, staff := server.CreateManager(), server.CreateStaff()
 
-	var group sync.WaitGroup
-	for weekday := range time.Weekday(5) {
-		group.Go(func() { putSchedule(manager, staff, newWeekday(weekday, "08:00", "16:00")) })
-	}
-	group.Wait()
+	servertest.SendConcurrently(5, func(index int) servertest.Response {
+		return putSchedule(manager, staff, newWeekday(time.Weekday(index), "08:00", "16:00"))
+	})
 
 	require.Len(t, getDays(t, manager, staff), 1)
 }

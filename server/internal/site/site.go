@@ -83,12 +83,6 @@ func ListActive(ctx context.Context, tx db.DBTX, orgID uuid.UUID) ([]api.Site, e
 	return convertRows(rows), err
 }
 
-// ListOverlapping returns the organization's active sites whose geofence intersects the given circle.
-func ListOverlapping(ctx context.Context, tx db.DBTX, orgID uuid.UUID, center geo.Point, radiusM int) ([]api.Site, error) {
-	sites, err := ListActive(ctx, tx, orgID)
-	return FilterOverlapping(sites, center, radiusM), err
-}
-
 // FilterOverlapping returns those of sites whose geofence intersects the given circle.
 func FilterOverlapping(sites []api.Site, center geo.Point, radiusM int) []api.Site {
 	return slices.DeleteFunc(slices.Clone(sites), func(site api.Site) bool {
