@@ -1,0 +1,1 @@
+export { MemberPayrollScreen as default } from '@/features/payroll/MemberPayrollScreen';

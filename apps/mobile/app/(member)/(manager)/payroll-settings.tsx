@@ -1,0 +1,1 @@
+export { PayrollSettingsScreen as default } from '@/features/payroll/PayrollSettingsScreen';

@@ -1,0 +1,109 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type Control } from 'react-hook-form';
+
+import { Button } from '@/components/ui/Button';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FormError, FormTextField } from '@/components/ui/FormFields';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { showSnackbar } from '@/components/ui/snackbar';
+import { Text } from '@/components/ui/Text';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useUpdateOrganization } from '@/features/organization/queries';
+import { useMe } from '@/features/session/context';
+import { showSubmitError } from '@/lib/form/showSubmitError';
+import { getText } from '@/lib/i18n';
+
+import { OvertimeFields } from './OvertimeFields';
+import {
+  payrollSettingsSchema,
+  toPayrollSettingsValues,
+  type PayrollSettings,
+  type PayrollSettingsValues,
+} from './payrollSettingsSchema';
+
+const EARNING_CODE_FIELDS = ['regularEarningCode', 'overtimeEarningCode', 'doubleTimeEarningCode'] as const;
+
+function ExportCodeFields({ control }: { control: Control<PayrollSettingsValues, unknown, PayrollSettings> }) {
+  return (
+    <>
+      <Text variant="secondary" className="px-1">
+        {getText('payroll.settings.codesHint')}
+      </Text>
+      <FormTextField
+        control={control}
+        name="payrollCompanyCode"
+        label={getText('payroll.settings.companyCode')}
+        hint={getText('payroll.settings.companyCodeHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={8}
+      />
+      {EARNING_CODE_FIELDS.map((name) => (
+        <FormTextField
+          key={name}
+          control={control}
+          name={name}
+          label={getText(`payroll.settings.${name}`)}
+          autoCapitalize="none"
+          autoCorrect={false}
+          maxLength={20}
+        />
+      ))}
+    </>
+  );
+}
+
+function PayrollSettingsForm() {
+  const updateOrganization = useUpdateOrganization();
+  const form = useForm({
+    resolver: zodResolver(payrollSettingsSchema),
+    values: toPayrollSettingsValues(useMe().organization),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const leaveForm = useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
+
+  async function saveSettings(settings: PayrollSettings) {
+    try {
+      await updateOrganization.mutateAsync(settings);
+      showSnackbar(getText('payroll.settings.saved'));
+      leaveForm();
+    } catch (error) {
+      showSubmitError(form, error);
+    }
+  }
+
+  return (
+    <DetailScreen
+      accent="manager"
+      title={getText('payroll.settings.title')}
+      footer={
+        <>
+          <FormError control={form.control} />
+          <Button
+            label={getText('ui.actions.save')}
+            onPress={form.handleSubmit(saveSettings, () => showSnackbar(getText('ui.errors.invalid')))}
+          />
+        </>
+      }
+    >
+      <SectionHeader title={getText('payroll.settings.overtime')} />
+      <OvertimeFields form={form} />
+      <SectionHeader title={getText('payroll.settings.codes')} />
+      <ExportCodeFields control={form.control} />
+    </DetailScreen>
+  );
+}
+
+export function PayrollSettingsScreen() {
+  if (useMe().member.isAdmin) return <PayrollSettingsForm />;
+  return (
+    <DetailScreen accent="manager" title={getText('payroll.settings.title')}>
+      <EmptyState
+        icon="lock-closed-outline"
+        title={getText('payroll.settings.adminOnly.title')}
+        message={getText('payroll.settings.adminOnly.message')}
+      />
+    </DetailScreen>
+  );
+}
