@@ -1,0 +1,2 @@
+// NativeWind looks for this file in each project.
+module.exports = require('../../../apps/mobile/tailwind.config');
