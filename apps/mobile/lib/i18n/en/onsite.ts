@@ -1,1 +1,37 @@
-export const onsite = {};
+export const onsite = {
+  title: 'On site now',
+  updated: 'Updated %{time}',
+  updatedLive: 'Live · updated %{time}',
+  counts: { onShift: 'On shift', onBreak: 'On break', late: 'Not in yet' },
+  showMap: 'Show map',
+  showList: 'Show list',
+  mapLabel: 'Map of your sites with the number of people at each',
+  search: 'Search people or sites',
+  noSite: 'No site',
+  memberCount: { one: '1 person clocked in', other: '%{count} people clocked in' },
+  since: { onShift: 'Since %{time}', onBreak: 'On break since %{time}' },
+  sections: {
+    late: 'Scheduled, not in yet',
+    missed: 'No clock-in today',
+    expected: 'Later today',
+    clockedOut: 'Clocked out',
+    off: 'Off today',
+  },
+  due: 'due %{time}',
+  lastSync: 'Phone last synced %{time}',
+  neverSynced: 'Phone hasn’t synced yet',
+  clockedOutAt: 'Left at %{time}',
+  off: {
+    vacation: 'Vacation',
+    sick: 'Sick leave',
+    unpaid: 'Unpaid time off',
+    other: 'Time off',
+    notScheduled: 'Not scheduled',
+  },
+  empty: {
+    title: 'Nobody is clocked in',
+    message: 'People appear here the moment they clock in.',
+    noSitesMessage: 'Add your first site, and your team is clocked in when they arrive there.',
+    addSite: 'Add a site',
+  },
+};

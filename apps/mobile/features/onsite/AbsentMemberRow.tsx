@@ -1,0 +1,45 @@
+import type { AbsentMember, UnattendedShift } from '@arrivo/api-client';
+
+import { getText } from '@/lib/i18n';
+import { useFormatter } from '@/lib/time/context';
+
+import { ElapsedBadge, MemberRow } from './MemberRow';
+import { useMomentFormat } from './useMomentFormat';
+
+interface AbsentMemberRowProps {
+  member: AbsentMember;
+  /** The site of the member's shift. */
+  siteName?: string;
+}
+
+function UnattendedShiftRow({ member, siteName, shift }: AbsentMemberRowProps & { shift: UnattendedShift }) {
+  const { formatTimeRange } = useFormatter();
+  const formatMoment = useMomentFormat();
+  const { status, lastSyncAt } = member;
+
+  const shiftText =
+    status === 'late'
+      ? getText('onsite.due', { time: formatMoment(shift.start) })
+      : formatTimeRange(shift.start, shift.end);
+  const lines = [siteName ? `${siteName} · ${shiftText}` : shiftText];
+  // The member may be at work with a phone that has not reached the server.
+  if (status !== 'expected') {
+    lines.push(
+      lastSyncAt ? getText('onsite.lastSync', { time: formatMoment(lastSyncAt) }) : getText('onsite.neverSynced'),
+    );
+  }
+  const lateBadge = status === 'late' && <ElapsedBadge startedAt={shift.start} tone="danger" icon="alert-circle" />;
+
+  return <MemberRow member={member} subtitle={lines.join('\n')} trailing={lateBadge} />;
+}
+
+export function AbsentMemberRow({ member, siteName }: AbsentMemberRowProps) {
+  const { formatTime } = useFormatter();
+  const { shift, clockedOutAt, timeOffType } = member;
+
+  if (shift) return <UnattendedShiftRow member={member} siteName={siteName} shift={shift} />;
+  const subtitle = clockedOutAt
+    ? getText('onsite.clockedOutAt', { time: formatTime(clockedOutAt) })
+    : getText(`onsite.off.${timeOffType ?? 'notScheduled'}`);
+  return <MemberRow member={member} subtitle={subtitle} />;
+}
