@@ -17,6 +17,12 @@ export interface PlannedNotification {
   createText(formatter: Formatter): Pick<LocalNotification, 'title' | 'body'>;
 }
 
+export const SIGNED_OUT_NOTIFICATION: PlannedNotification = {
+  id: 'signedOut',
+  data: { subject: 'today', id: '' },
+  createText: () => ({ title: getText('clock.signedOut.title'), body: getText('clock.signedOut.body') }),
+};
+
 export function getFingerprint({ deliverAt, data }: PlannedNotification): string {
   return `${data.subject} ${data.id} ${deliverAt ?? 'now'}`;
 }

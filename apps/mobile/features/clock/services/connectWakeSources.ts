@@ -48,9 +48,12 @@ export function connectWakeSources(runtime: ClockRuntime, { adapters, session }:
 
   session.addListener({
     onStart: (me) => runtime.applySession({ type: 'sessionStarted', me }),
-    onEnd: async () => {
+    onEnd: async (reason) => {
       await runtime.applySession({ type: 'sessionEnded' });
       await runtime.monitoring.reconcileMonitoring();
+      // Otherwise the member would learn only after a shift that nothing clocked them in.
+      if (reason === 'expired' && !appState.isForeground())
+        await runtime.monitoring.notifySignedOut().catch(recordError);
     },
   });
   // The status changes when the stored session has been read at launch, and at each sign-in and sign-out.

@@ -5,7 +5,12 @@ import type { LocationStatus, ServiceAdapters } from '@/lib/adapters';
 import { getText } from '@/lib/i18n';
 import { createFormatter } from '@/lib/time/formatter';
 
-import { getFingerprint, listCategories, type PlannedNotification } from '../notifications/plannedNotification';
+import {
+  getFingerprint,
+  listCategories,
+  SIGNED_OUT_NOTIFICATION,
+  type PlannedNotification,
+} from '../notifications/plannedNotification';
 import { planPunchNotifications } from '../notifications/punchNotifications';
 import { planReminders } from '../notifications/reminders';
 import type { ClockStore } from '../state/clockStore';
@@ -29,6 +34,7 @@ export function createMonitoring(adapters: ServiceAdapters, store: ClockStore) {
     if (osSetup === 'signedIn') return;
     osSetup = 'signedIn';
     await backgroundTask.register().catch(crashReporter.recordError);
+    await notifications.cancel(SIGNED_OUT_NOTIFICATION.id).catch(crashReporter.recordError);
   });
 
   async function stopMonitoring(): Promise<void> {
@@ -109,5 +115,5 @@ export function createMonitoring(adapters: ServiceAdapters, store: ClockStore) {
     store.mirror.setState({ permissions });
   }
 
-  return { reconcileMonitoring, readPermissions };
+  return { reconcileMonitoring, readPermissions, notifySignedOut: () => scheduleNotification(SIGNED_OUT_NOTIFICATION) };
 }

@@ -25,6 +25,7 @@ export const clock = {
   turnOnReminder: { title: 'Your shift starts at %{time}', body: 'Tap to turn on automatic clock-in.' },
   clockInReminder: { title: 'You’re not clocked in', body: 'Your shift started at %{time}. Are you at work?' },
   clockOutReminder: { title: 'You’re still clocked in', body: 'Your shift ended at %{time}. Tap if you’ve finished.' },
+  signedOut: { title: 'You’ve been signed out', body: 'Automatic clock-in is off until you sign in again.' },
   errors: {
     notSaved: 'That wasn’t saved on this phone. Try again.',
     queueFull: 'This phone can’t hold more unsent punches. Connect to the internet and try again.',

@@ -33,6 +33,10 @@ export const clock: typeof english = {
   turnOnReminder: { title: 'Tu turno empieza pronto: %{time}', body: 'Toca para activar la entrada automática.' },
   clockInReminder: { title: 'No has marcado entrada', body: 'Tu turno ya empezó (%{time}). ¿Estás en el trabajo?' },
   clockOutReminder: { title: 'No has marcado salida', body: 'Tu turno ya terminó (%{time}). Toca si ya acabaste.' },
+  signedOut: {
+    title: 'Se cerró tu sesión',
+    body: 'La entrada automática no funcionará hasta que vuelvas a iniciar sesión.',
+  },
   errors: {
     notSaved: 'No se guardó en este teléfono. Inténtalo de nuevo.',
     queueFull: 'Este teléfono no puede guardar más marcaciones sin enviar. Conéctate a internet e inténtalo de nuevo.',
