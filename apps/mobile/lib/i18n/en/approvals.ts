@@ -1,1 +1,35 @@
-export const approvals = {};
+export const approvals = {
+  subtitle: 'Your team’s requests',
+  waiting: { one: '1 waiting for you', other: '%{count} waiting for you' },
+  nothingWaiting: 'Nothing waiting for you',
+  kinds: { correction: 'Corrections', timeOff: 'Time off', site: 'Sites' },
+  empty: {
+    title: 'All caught up',
+    correction: 'When someone asks to fix a shift, it shows up here.',
+    timeOff: 'When someone asks for time off, it shows up here.',
+    site: 'When someone asks for a new site, it shows up here.',
+  },
+  recentDecisions: 'Recent decisions',
+  approve: 'Approve',
+  reject: 'Reject',
+  rejectTitle: 'Reject this request?',
+  addComment: 'Add a comment',
+  comment: 'Comment',
+  commentHint: '%{name} will see it.',
+  draftComment: 'Your comment: “%{note}”',
+  decided: { approve: 'Approved %{name}’s request', reject: 'Rejected %{name}’s request' },
+  outdated: 'The shift changed after this was sent, so it can’t be approved. Reject it and ask for a new one.',
+  ownRequest: 'This is your own request. As the only manager you can approve it, and it will be marked self-approved.',
+  upcoming: {
+    title: 'Who’s off',
+    current: 'Off now',
+    later: 'Coming up',
+    emptyTitle: 'Nobody is off',
+    emptyMessage: 'Time off that you approve shows up here until it ends.',
+  },
+  errors: {
+    notPending: 'This request was already decided or withdrawn.',
+    ownRequest: 'Another manager has to decide on your own request.',
+    entryOverlap: 'These times now overlap another shift. Reject this, or fix the other shift first.',
+  },
+};

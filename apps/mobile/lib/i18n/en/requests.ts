@@ -1,1 +1,44 @@
-export const requests = {};
+export const requests = {
+  subtitle: 'Ask your manager for something',
+  pendingCount: { one: '1 waiting for a decision', other: '%{count} waiting for a decision' },
+  new: { timeOff: 'Time off', missingShift: 'Missing shift', site: 'New site' },
+  sections: { pending: 'Waiting', upcoming: 'Coming up', history: 'Earlier' },
+  empty: {
+    title: 'No requests yet',
+    message: 'Ask for time off, a missing shift or a new site above. To fix a shift, open it in Hours.',
+  },
+  titles: { correction: 'Correction', missingShift: 'Missing shift', voidShift: 'Remove a shift' },
+  siteDetail: 'New site · %{radiusM} m',
+  siteFormTitle: 'Request a site',
+  mapLabel: 'Map of %{name}',
+  states: {
+    pending: 'Pending',
+    approved: 'Approved',
+    rejected: 'Rejected',
+    withdrawn: 'Withdrawn',
+    cancelled: 'Cancelled',
+  },
+  outcome: {
+    approved: 'Approved by %{name}',
+    selfApproved: 'Self-approved by %{name}',
+    rejected: 'Rejected by %{name}',
+    cancelled: 'Cancelled by %{name}',
+    shortened: 'Shortened from %{dates} by %{name}',
+  },
+  outdated: 'This shift changed after you asked. Withdraw this and ask again if it’s still wrong.',
+  send: 'Send request',
+  sent: 'Request sent to your manager',
+  withdraw: {
+    action: 'Withdraw',
+    title: 'Withdraw this request?',
+    pending: 'Your manager won’t need to decide on it. You can ask again later.',
+    approved: 'Your shifts on those days come back, and your manager is told.',
+    confirm: 'Withdraw request',
+    keep: 'Keep it',
+    done: 'Request withdrawn',
+  },
+  errors: {
+    notPending: 'This request is no longer waiting for a decision.',
+    timeOffStarted: 'This time off has started. Ask your manager to change it.',
+  },
+};

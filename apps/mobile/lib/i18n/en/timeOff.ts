@@ -1,1 +1,45 @@
-export const timeOff = {};
+export const timeOff = {
+  types: { vacation: 'Vacation', sick: 'Sick', unpaid: 'Unpaid', other: 'Other' },
+  titles: { vacation: 'Vacation', sick: 'Sick leave', unpaid: 'Unpaid leave', other: 'Time off' },
+  dayCount: { one: '1 day', other: '%{count} days' },
+  form: {
+    title: 'Request time off',
+    type: 'Type',
+    firstDay: 'First day',
+    lastDay: 'Last day',
+    note: 'Note for your manager',
+    shifts: { one: 'You’re scheduled for 1 shift then.', other: 'You’re scheduled for %{count} shifts then.' },
+    noShifts: 'You have no shifts then.',
+    privacy:
+      'Approved time off removes the shifts that start on those days, so Arrivo doesn’t check your location for them.',
+  },
+  impact: {
+    shifts: { one: 'Removes 1 shift · %{duration}', other: 'Removes %{count} shifts · %{duration}' },
+    noShifts: 'No shifts on these days',
+    nobodyElse: 'Nobody else is off',
+    alsoOff: 'Also off',
+    otherApproved: '%{name} · %{dates}',
+    otherPending: '%{name} · %{dates} · pending',
+    more: 'and %{count} more',
+  },
+  change: {
+    action: 'Shorten or cancel',
+    title: '%{name}’s time off',
+    shorten: 'Shorten',
+    cancel: 'Cancel all of it',
+    saveDates: 'Save new dates',
+    confirmCancel: 'Cancel time off',
+    cancelWarning: '%{name} will be back on the schedule for %{dates}. This can’t be undone.',
+    shortened: 'Time off updated',
+    cancelled: 'Time off cancelled',
+  },
+  errors: {
+    dateRequired: 'Choose a day.',
+    endBeforeStart: 'The last day can’t be before the first.',
+    tooLong: 'Ask for at most %{count} days at a time.',
+    overlap: 'You already asked for some of these days.',
+    outsideApproved: 'Choose a day within %{dates}.',
+    ownTimeOff: 'Another manager has to change your own time off.',
+    notApproved: 'This time off was already withdrawn or cancelled.',
+  },
+};

@@ -1,0 +1,1 @@
+export { UpcomingTimeOffScreen as default } from '@/features/approval/UpcomingTimeOffScreen';

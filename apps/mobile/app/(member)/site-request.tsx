@@ -1,0 +1,1 @@
+export { SiteRequestScreen as default } from '@/features/siterequest/SiteRequestScreen';
