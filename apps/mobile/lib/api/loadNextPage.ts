@@ -1,8 +1,11 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 
-/** Fetches the next page, if there is one. It leaves a running fetch alone, which fetchNextPage would cancel. */
-export function loadNextPage(
-  query: Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetching' | 'fetchNextPage'>,
-): void {
-  if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+type PagedQuery = Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetching' | 'isError' | 'fetchNextPage'>;
+
+/**
+ * Fetches the next page, if there is one. A list reports its end again after each render, so this neither cancels a
+ * running fetch nor repeats a failed one. A successful refresh resumes paging.
+ */
+export function loadNextPage(query: PagedQuery): void {
+  if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
 }
