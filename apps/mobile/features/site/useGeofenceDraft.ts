@@ -1,7 +1,8 @@
 import { useWatch } from 'react-hook-form';
 
-import { measureDistanceM, type Point } from '@/lib/geo';
+import type { Point } from '@/lib/geo';
 
+import { filterOverlappingSites } from './siteOverlap';
 import { clampRadiusM, formatCoordinates, parseCoordinates, type SiteFormProps } from './siteSchema';
 import { useSites } from './useSites';
 
@@ -16,7 +17,7 @@ export function useGeofenceDraft({ form, siteId }: SiteFormProps) {
     center,
     radiusM,
     otherSites,
-    overlappingSites: otherSites.filter((site) => center && measureDistanceM(center, site) < radiusM + site.radiusM),
+    overlappingSites: center ? filterOverlappingSites(otherSites, center, radiusM) : [],
     setCenter: (point: Point) =>
       form.setValue('coordinates', formatCoordinates(point), { shouldDirty: true, shouldValidate: true }),
   };
