@@ -8,16 +8,13 @@ import { useColors } from '@/lib/theme/useTheme';
 
 export const CODE_LENGTH = 6;
 
-/** iOS delivers no touches to a view whose opacity is below 0.01. */
-const HIDDEN_INPUT_OPACITY = 0.011;
-
 interface CodeInputProps {
   value: string;
   onChange: (code: string) => void;
   error?: string;
 }
 
-/** One box per digit, drawn under a single text input, so that paste, autofill and screen readers see one field. */
+/** One box per digit, drawn over a single text input, so that paste, autofill and screen readers see one field. */
 export function CodeInput({ value, onChange, error }: CodeInputProps) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
@@ -31,8 +28,21 @@ export function CodeInput({ value, onChange, error }: CodeInputProps) {
 
   return (
     <View className="gap-2">
-      <View>
-        <View aria-hidden className="flex-row gap-2">
+      <View className="overflow-hidden">
+        <TextInput
+          aria-label={getText('auth.code.label')}
+          value={value}
+          // maxLength would cut a pasted "481 726" before its space is removed.
+          onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          autoFocus
+          caretHidden
+          autoComplete="one-time-code"
+          keyboardType="number-pad"
+          style={[StyleSheet.absoluteFill, { color: colors.text }]}
+        />
+        <View aria-hidden className="pointer-events-none flex-row gap-2 bg-background">
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
             <View
               key={index}
@@ -45,19 +55,6 @@ export function CodeInput({ value, onChange, error }: CodeInputProps) {
             </View>
           ))}
         </View>
-        <TextInput
-          aria-label={getText('auth.code.label')}
-          value={value}
-          // maxLength would cut a pasted "481 726" before its space is removed.
-          onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          autoFocus
-          caretHidden
-          autoComplete="one-time-code"
-          keyboardType="number-pad"
-          style={[StyleSheet.absoluteFill, { opacity: HIDDEN_INPUT_OPACITY }]}
-        />
       </View>
       <FieldError message={error} />
     </View>
