@@ -88,6 +88,18 @@ func TestDemoHasPendingRequestsOfEachKind(t *testing.T) {
 	assert.Equal(t, 1, server.QueryInt(`SELECT count(*) FROM site_requests WHERE state = 'pending'`))
 }
 
+func TestDemoLeavesLastPeriodWithOvertimeAndEntriesToReview(t *testing.T) {
+	t.Parallel()
+	server := seedOrganization(t, "demo", "2027-02-01 12:00")
+
+	report := servertest.RequireJSON[api.PayrollReport](t, signIn(t, server, "dana").Get("/payroll/2027-01-18"))
+
+	assert.Nil(t, report.ClosedAt)
+	assert.Positive(t, report.OvertimeMinutes)
+	assert.Equal(t, 1, server.QueryInt(`SELECT count(*) FROM time_entries WHERE state = 'open' AND work_date < '2027-02-01'`))
+	assert.Equal(t, 1, server.QueryInt(`SELECT count(*) FROM time_entries WHERE source = 'corrected'`))
+}
+
 func TestDemoExportsClosedPeriodInEveryFormat(t *testing.T) {
 	t.Parallel()
 	admin := signIn(t, seedOrganization(t, "demo", "2027-02-01 12:00"), "dana")

@@ -11,9 +11,11 @@ import (
 	"arrivo/internal/servertest"
 )
 
-// correctEnd stands in for a manager's edit of the member's only entry.
+// correctEnd has a manager set the end of the member's only entry.
 func correctEnd(device *testDevice, end string) {
-	device.server.Exec(`UPDATE time_entries SET state = 'closed', source = 'corrected', end_at = $1, provisional_until = NULL`, device.parseTime(end))
+	entry := device.getOnlyEntry()
+	update := api.EntryUpdate{Version: entry.Version, Start: entry.Start, End: device.parseTime(end), Breaks: []api.BreakInput{}, Reason: "Stayed to lock up."}
+	servertest.RequireJSON[api.TimeEntry](device.t, device.server.CreateManager().Put("/entries/"+entry.ID.String(), update))
 }
 
 func TestQueuedOutKeepsCorrectedEndAndReportsItsOwn(t *testing.T) {

@@ -69,10 +69,10 @@ func (d *decider) undoIn(punch *db.PunchEvent, entry *db.TimeEntry) outcome {
 
 func (d *decider) undoOut(punch *db.PunchEvent, entry *db.TimeEntry) outcome {
 	switch {
-	case !isSameID(entry.ClosingEventID, punch.TargetEventID):
-		return acceptPunch(entry) // The target did not close the entry, or was undone before.
 	case isCorrected(entry):
 		return d.markConflict(entry, punch, codeEntryCorrected)
+	case !isSameID(entry.ClosingEventID, punch.TargetEventID):
+		return acceptPunch(entry) // The target did not close the entry, or was undone before.
 	case d.entries.hasNewer(entry):
 		return d.markConflict(entry, punch, codeNewerEntry)
 	}
