@@ -64,8 +64,12 @@ export function formatEndTime(start: string, end: string, formatter: Formatter):
   return dayCount > 0 ? `${formatter.formatTime(end)}\u00a0(+${dayCount})` : formatter.formatTime(end);
 }
 
-/** Returns "08:02 – 12:31", "13:02 – now" or, for a missing clock-out, "08:00 – ?". */
+/** Returns "now" for a running entry, and "?" for one whose end is unknown. */
+export function formatEntryEnd(entry: TimeEntry, formatter: Formatter): string {
+  if (entry.end) return formatEndTime(entry.start, entry.end, formatter);
+  return isEntryRunning(entry) ? getText('entry.now') : '?';
+}
+
 export function formatEntryTimes(entry: TimeEntry, formatter: Formatter): string {
-  const openEnd = isEntryRunning(entry) ? getText('entry.now') : '?';
-  return `${formatter.formatTime(entry.start)} – ${entry.end ? formatEndTime(entry.start, entry.end, formatter) : openEnd}`;
+  return `${formatter.formatTime(entry.start)} – ${formatEntryEnd(entry, formatter)}`;
 }

@@ -2,7 +2,10 @@ import type { BreakSnapshot, EntrySnapshot } from '@arrivo/api-client';
 
 import { toEpochMs } from '@/lib/time/units';
 
-export type SnapshotChanges = Record<'hasNewStart' | 'hasNewEnd' | 'hasNewBreaks' | 'hasNewDate' | 'hasNewSite', boolean>;
+export type SnapshotChanges = Record<
+  'hasNewStart' | 'hasNewEnd' | 'hasNewBreaks' | 'hasNewDate' | 'hasNewSite',
+  boolean
+>;
 
 /** Compares values, because one instant has several RFC 3339 forms. */
 export function isSameInstant(a: string | undefined, b: string | undefined): boolean {

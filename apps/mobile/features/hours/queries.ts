@@ -1,11 +1,11 @@
-import type { Hours, HoursRange, PeriodConfirmationInput } from '@arrivo/api-client';
+import type { Hours, HoursRange, PeriodConfirmationInput, TimeEntry } from '@arrivo/api-client';
 import { skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 
 import { useApi } from '@/lib/api/context';
 import { PERSISTED_QUERY_OPTIONS } from '@/lib/api/queryCache';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 
-interface HoursQuery {
+export interface HoursQuery {
   range: HoursRange;
   date: string;
   /** Omit it for the signed-in member. */
@@ -54,6 +54,13 @@ export function useEntries(query: WorkDatesQuery | undefined) {
     queryKey: ['entries', 'list', query],
     queryFn: query ? async () => (await api.get('/entries', { query })).items : skipToken,
   });
+}
+
+export function findCachedEntry(client: QueryClient, entryId: string): TimeEntry | undefined {
+  return client
+    .getQueriesData<TimeEntry[]>({ queryKey: ['entries', 'list'] })
+    .flatMap(([, entries = []]) => entries)
+    .find(({ id }) => id === entryId);
 }
 
 /** Returns the pending corrections that concern inclusive work dates. It is idle without a `query`. */

@@ -1,6 +1,1 @@
-import { TabScreen } from '@/components/ui/TabScreen';
-import { getText } from '@/lib/i18n';
-
-export default function Screen() {
-  return <TabScreen title={getText('ui.tabs.hours')} />;
-}
+export { HoursScreen as default } from '@/features/hours/HoursScreen';

@@ -7,7 +7,8 @@ export const correction = {
   send: 'Send request',
   sendRemoval: 'Ask to remove entry',
   sent: 'Sent to your manager',
-  failedPunch: 'A punch couldn’t be recorded. Its time is filled in below, so check it and send it to your manager.',
+  newShift: 'New shift',
+  prefilled: 'The times your phone recorded are filled in. Check them before you send.',
   stillClockedIn: {
     title: 'You’re still clocked in',
     message: 'Clock out first. Then you can correct or remove this entry.',

@@ -38,6 +38,7 @@ export const entry = {
     edit: 'Edit entry',
     acknowledge: 'These times are right',
     acknowledged: 'Thanks. The times stay as they are.',
+    requestedChange: 'Requested change',
     withdraw: 'Withdraw request',
     withdrawTitle: 'Withdraw this request?',
     withdrawMessage: 'The entry keeps its recorded times.',
@@ -47,7 +48,6 @@ export const entry = {
     blockedByRunning: 'You can request a correction after you clock out.',
     blockedByUnsent: 'You can request a correction once this entry is sent.',
     blockedByPending: 'Your manager is reviewing your correction.',
-    historyUnavailable: 'The history appears once this entry can be loaded.',
   },
   conflict: {
     missingClockOutTitle: 'No clock-out was recorded',

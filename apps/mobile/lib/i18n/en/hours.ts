@@ -22,14 +22,14 @@ export const hours = {
     scheduledWithoutEntry: '%{duration} scheduled, no entry',
     addShift: 'Add shift',
     addShiftOn: 'Add shift on %{date}',
-    missingShift: 'Missing shift · %{times}',
-    flagCount: { one: '1 note', other: '%{count} notes' },
+    missingShift: 'Missing shift',
   },
   timeOff: { vacation: 'Vacation', sick: 'Sick leave', unpaid: 'Unpaid time off', other: 'Time off' },
   addMissingShift: 'Add a missing shift',
   empty: {
     title: 'No hours here yet',
     own: 'Your shifts appear here after you clock in. Worked without clocking in? Add the shift.',
+    future: 'These days haven’t started yet.',
     member: 'Shifts appear here after they clock in. You can also add an entry for them.',
   },
   confirm: {

@@ -5,11 +5,12 @@ export const correction: typeof english = {
   missingShiftTitle: 'Agregar un turno faltante',
   proposed: 'Propuesto',
   scheduled: 'Previsto %{times}',
-  reasonHint: 'Tu gerente lo verá junto con las horas.',
+  reasonHint: 'Tu encargado lo verá junto con las horas.',
   send: 'Enviar solicitud',
   sendRemoval: 'Pedir eliminar el registro',
-  sent: 'Enviado a tu gerente',
-  failedPunch: 'No se pudo registrar una marcación. Su hora aparece abajo: revísala y envíala a tu gerente.',
+  sent: 'Enviado a tu encargado',
+  newShift: 'Turno nuevo',
+  prefilled: 'Ya pusimos las horas que registró tu teléfono. Revísalas antes de enviar.',
   stillClockedIn: {
     title: 'Sigues en turno',
     message: 'Primero marca la salida. Después podrás corregir o eliminar este registro.',
@@ -23,6 +24,6 @@ export const correction: typeof english = {
   errors: {
     entryOpen: 'Sigues en turno. Primero marca la salida.',
     alreadyPending: 'Ya hay una corrección pendiente de este registro.',
-    tooManyPending: 'Tienes 100 correcciones pendientes. Pide a tu gerente que las revise primero.',
+    tooManyPending: 'Tienes 100 correcciones pendientes. Pide a tu encargado que las revise primero.',
   },
 };

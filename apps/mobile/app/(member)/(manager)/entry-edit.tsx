@@ -1,0 +1,1 @@
+export { EntryEditScreen as default } from '@/features/entrydetail/EntryEditScreen';

@@ -1,0 +1,66 @@
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { QueryView } from '@/components/ui/QueryView';
+import { CardsSkeleton } from '@/components/ui/Skeleton';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { openCorrectionForm } from '@/features/entry/navigation';
+import { getText } from '@/lib/i18n';
+
+import { ConfirmFooter } from './ConfirmFooter';
+import { ConfirmPrompt } from './ConfirmPrompt';
+import { DayList } from './DayList';
+import { describeRange, RangeOverview, RangeStepper } from './RangeControls';
+import { useRangeSelection } from './useRangeSelection';
+import { useTimesheet, type Timesheet } from './useTimesheet';
+
+export function HoursScreen() {
+  const selection = useRangeSelection('week');
+  const query = useTimesheet({ range: selection.range, date: selection.date });
+
+  return (
+    <TabScreen
+      accent="hours"
+      title={getText('hours.title')}
+      subtitle={describeRange(selection, query.bounds)}
+      actions={<RangeStepper selection={selection} bounds={query.bounds} />}
+      headerContent={<RangeOverview selection={selection} query={query} />}
+      footer={selection.range === 'period' && query.data && <ConfirmFooter timesheet={query.data} />}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query} skeleton={<CardsSkeleton />}>
+        {(timesheet) => <OwnDays timesheet={timesheet} today={selection.today} />}
+      </QueryView>
+    </TabScreen>
+  );
+}
+
+function OwnDays({ timesheet: { hours, days }, today }: { timesheet: Timesheet; today: string }) {
+  const hasStarted = hours.startDate <= today;
+  const addAction = {
+    icon: 'add',
+    label: getText('hours.addMissingShift'),
+    onPress: () => openCorrectionForm({ date: hours.endDate < today ? hours.endDate : today }),
+  } as const;
+
+  return (
+    <>
+      {hasStarted && today <= hours.endDate && <ConfirmPrompt today={today} />}
+      {hours.isClosed && <Notice icon="lock-closed" message={getText('hours.confirm.closed')} />}
+      <DayList
+        days={days}
+        onAddShift={(date) => openCorrectionForm({ date })}
+        emptyState={
+          <EmptyState
+            icon="time-outline"
+            title={getText('hours.empty.title')}
+            message={getText(hasStarted ? 'hours.empty.own' : 'hours.empty.future')}
+            action={hasStarted ? addAction : undefined}
+          />
+        }
+      >
+        <Button {...addAction} variant="text" />
+      </DayList>
+    </>
+  );
+}

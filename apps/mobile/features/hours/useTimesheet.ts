@@ -1,0 +1,48 @@
+import type { DateRange, Hours } from '@arrivo/api-client';
+
+import { useProjectedEntries } from '@/features/clock/hooks';
+import { useNow } from '@/lib/time/useNow';
+
+import { useEntries, useHours, usePendingCorrections, type HoursQuery } from './queries';
+import { buildTimesheetDays, sumBy, type TimesheetDay } from './timesheetDays';
+
+export interface Timesheet {
+  hours: Hours;
+  days: TimesheetDay[];
+  /** The sum of the listed entries. It differs from the server's total while punches are queued. */
+  totalMinutes: number;
+}
+
+export interface TimesheetQuery {
+  data: Timesheet | undefined;
+  /** Known before `data`, as soon as the totals have loaded. */
+  bounds: DateRange | undefined;
+  error: unknown;
+  refetch: () => Promise<unknown>;
+}
+
+/** Joins a range's totals, entries and pending corrections. The member's own timesheet includes queued punches. */
+export function useTimesheet({ range, date, memberId }: HoursQuery): TimesheetQuery {
+  const now = useNow();
+  const hoursQuery = useHours({ range, date, memberId });
+  const hours = hoursQuery.data;
+  const workDates = hours && { from: hours.startDate, to: hours.endDate, memberId };
+  const entriesQuery = useEntries(workDates);
+  const correctionsQuery = usePendingCorrections(workDates);
+  const projectedEntries = useProjectedEntries(entriesQuery.data, workDates ?? { from: date, to: date }, now);
+
+  function buildTimesheet(): Timesheet | undefined {
+    if (!hours || !entriesQuery.data) return undefined;
+    const entries = memberId ? entriesQuery.data : projectedEntries;
+    const days = buildTimesheetDays(hours, entries, correctionsQuery.data ?? [], now);
+    return { hours, days, totalMinutes: sumBy(days, (day) => day.workedMinutes) };
+  }
+
+  const startedQueries = hours ? [hoursQuery, entriesQuery, correctionsQuery] : [hoursQuery];
+  return {
+    data: buildTimesheet(),
+    bounds: hours,
+    error: hoursQuery.error ?? entriesQuery.error,
+    refetch: () => Promise.all(startedQueries.map((query) => query.refetch())),
+  };
+}
