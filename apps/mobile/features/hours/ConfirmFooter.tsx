@@ -4,7 +4,6 @@ import { Button } from '@/components/ui/Button';
 import { showSnackbar } from '@/components/ui/snackbar';
 import { Text } from '@/components/ui/Text';
 import { useClockService } from '@/features/clock/hooks';
-import { isEntryRunning } from '@/features/entry/entryTimes';
 import { getErrorMessage, type ErrorTexts } from '@/lib/api/errorMessage';
 import { getText } from '@/lib/i18n';
 import { formatDate, formatDuration } from '@/lib/time/formatter';
@@ -15,20 +14,19 @@ import type { Timesheet } from './useTimesheet';
 
 const ERROR_TEXTS: ErrorTexts = { total_mismatch: 'hours.confirm.errors.totalChanged' };
 
-/** Returns why the period cannot be confirmed. The server does not know of a clock-in that is still queued. */
-function findBlockText({ hours, days }: Timesheet): string | undefined {
-  const hasRunningEntry = days.some((day) => day.entries.some(isEntryRunning));
-  const reason: ConfirmBlockReason | undefined =
-    hours.confirmBlockReason ?? (hasRunningEntry ? 'open_entry' : undefined);
-  const date = formatDate(hours.confirmBlockDate ?? hours.endDate, 'short');
-  return reason && getText(`hours.confirm.blockReasons.${reason}`, { date });
+/** The phone decides whether the member is clocked in, because the server has not seen its queued punches. */
+function findBlockReason({ hours, days }: Timesheet): ConfirmBlockReason | undefined {
+  if (hours.confirmBlockReason && hours.confirmBlockReason !== 'open_entry') return hours.confirmBlockReason;
+  return days.some((day) => day.entries.some(({ state }) => state === 'open')) ? 'open_entry' : undefined;
 }
 
 export function ConfirmFooter({ timesheet }: { timesheet: Timesheet }) {
   const { hours, totalMinutes } = timesheet;
   const clockService = useClockService();
   const confirmPeriod = useConfirmPeriod();
-  const blockText = findBlockText(timesheet);
+  const blockReason = findBlockReason(timesheet);
+  const date = formatDate(hours.confirmBlockDate ?? hours.endDate, 'short');
+  const blockText = blockReason && getText(`hours.confirm.blockReasons.${blockReason}`, { date });
 
   async function handleConfirm() {
     const isQueueEmpty = await clockService.syncNow();

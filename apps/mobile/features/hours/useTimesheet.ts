@@ -1,6 +1,6 @@
-import type { DateRange, Hours } from '@arrivo/api-client';
+import type { DateRange, Hours, TimeEntry } from '@arrivo/api-client';
 
-import { useProjectedEntries } from '@/features/clock/hooks';
+import { useProjectedEntries, useShift } from '@/features/clock/hooks';
 import { useNow } from '@/lib/time/useNow';
 
 import { useEntries, useHours, usePendingCorrections, type HoursQuery } from './queries';
@@ -21,6 +21,14 @@ export interface TimesheetQuery {
   refetch: () => Promise<unknown>;
 }
 
+/** The phone knows when a pending exit becomes final, and a saved response does not. */
+function useOwnEntries(serverEntries: TimeEntry[] | undefined, workDates: { from: string; to: string }, now: number) {
+  const localEntries = useShift(now).entries;
+  return useProjectedEntries(serverEntries, workDates, now).map((entry) =>
+    entry.pendingExit ? (localEntries.find(({ id }) => id === entry.id) ?? entry) : entry,
+  );
+}
+
 /** Joins a range's totals, entries and pending corrections. The member's own timesheet includes queued punches. */
 export function useTimesheet({ range, date, memberId }: HoursQuery): TimesheetQuery {
   const now = useNow();
@@ -29,11 +37,11 @@ export function useTimesheet({ range, date, memberId }: HoursQuery): TimesheetQu
   const workDates = hours && { from: hours.startDate, to: hours.endDate, memberId };
   const entriesQuery = useEntries(workDates);
   const correctionsQuery = usePendingCorrections(workDates);
-  const projectedEntries = useProjectedEntries(entriesQuery.data, workDates ?? { from: date, to: date }, now);
+  const ownEntries = useOwnEntries(entriesQuery.data, workDates ?? { from: date, to: date }, now);
 
   function buildTimesheet(): Timesheet | undefined {
     if (!hours || !entriesQuery.data) return undefined;
-    const entries = memberId ? entriesQuery.data : projectedEntries;
+    const entries = memberId ? entriesQuery.data : ownEntries;
     const days = buildTimesheetDays(hours, entries, correctionsQuery.data ?? [], now);
     return { hours, days, totalMinutes: sumBy(days, (day) => day.workedMinutes) };
   }

@@ -1,0 +1,14 @@
+import type { Member, TimeEntry } from '@arrivo/api-client';
+
+import { addHoursRoutes } from '../standins/server/hoursRoutes';
+import { createSignedInApp } from './renderApp';
+
+/** Returns a signed-in app at 18:00 on Monday 2027-02-01, whose server holds `entries`. */
+export async function createHoursApp(entries: TimeEntry[] = [], memberOverrides: Partial<Member> = {}) {
+  const app = await createSignedInApp(memberOverrides);
+  app.clock.setTime(Date.parse('2027-02-01T18:00-05:00'));
+  app.punchRecords.entries = entries;
+  await app.services.clock.markPermissionPromptsShown();
+  await app.services.clock.syncNow();
+  return { ...app, hoursRecords: addHoursRoutes(app.server, app.punchRecords) };
+}
