@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { getSourceBadge } from '@/features/entry/entryBadges';
 import { useAdapters } from '@/lib/adapters/context';
 import { getText } from '@/lib/i18n';
-import { useColors } from '@/lib/theme/useColors';
+import { useColors } from '@/lib/theme/useTheme';
 
 function describePosition({ clockInLat, clockInAccuracyM }: TimeEntry): string {
   if (clockInLat === undefined) return getText('entry.detail.noPosition');

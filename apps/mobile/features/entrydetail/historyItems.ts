@@ -3,7 +3,7 @@ import type { EntryDetail, EntryPunch, EntryRevision, EntrySnapshot, PunchKind }
 import type { IconName } from '@/components/ui/Icon';
 import { compareSnapshots } from '@/features/entry/snapshotChanges';
 import { getText, type TextKey } from '@/lib/i18n';
-import type { Tone } from '@/lib/theme/useColors';
+import type { Tone } from '@/lib/theme/useTheme';
 import { formatDate, formatDuration, type Formatter } from '@/lib/time/formatter';
 import { toEpochMs } from '@/lib/time/units';
 
