@@ -7,7 +7,7 @@ import { getConflictPrefill, type EntryPrefill } from '@/features/entry/form/for
 import { toBreakInputs } from '@/features/entry/form/proposal';
 import { useAdapters } from '@/lib/adapters/context';
 import type { ErrorTexts } from '@/lib/api/errorMessage';
-import { useIdempotencyKey } from '@/lib/api/useIdempotencyKey';
+import { useSubmissionId } from '@/lib/form/useSubmissionId';
 import { getText } from '@/lib/i18n';
 import { formatDate } from '@/lib/time/formatter';
 
@@ -57,12 +57,12 @@ export function CorrectionForm(props: CorrectionFormProps) {
   const { crashReporter } = useAdapters();
   const clockService = useClockService();
   const createCorrection = useCreateCorrection();
-  const getIdempotencyKey = useIdempotencyKey();
+  const getSubmissionId = useSubmissionId();
   const prefill = useCompletedPrefill(props);
 
   async function handleSubmit(submission: EntrySubmission) {
     const input = buildInput(entry, submission);
-    await createCorrection.mutateAsync({ ...input, id: getIdempotencyKey(input) });
+    await createCorrection.mutateAsync({ ...input, id: getSubmissionId(input) });
     // The request is sent, so a failure to update the phone's storage must not read as a failed submission.
     if (failedPunchId) await clockService.dismissFailedPunch(failedPunchId).catch(crashReporter.recordError);
     return getText('correction.sent');

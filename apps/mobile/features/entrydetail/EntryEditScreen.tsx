@@ -13,9 +13,9 @@ import { EntryFormLoader } from '@/features/entry/form/EntryFormLoader';
 import { toBreakInputs } from '@/features/entry/form/proposal';
 import { useCreateEntry, useUpdateEntry, useVoidEntry } from '@/features/entry/queries';
 import { parseDateParam } from '@/features/entry/routeParams';
-import { useMember } from '@/features/member/queries';
+import { useMember } from '@/features/member/useMember';
 import { isApiError, type ErrorTexts } from '@/lib/api/errorMessage';
-import { useIdempotencyKey } from '@/lib/api/useIdempotencyKey';
+import { useSubmissionId } from '@/lib/form/useSubmissionId';
 import { getText } from '@/lib/i18n';
 
 const ERROR_TEXTS: ErrorTexts = { self_approval: 'entry.editor.ownEntry' };
@@ -49,14 +49,14 @@ export function EntryEditScreen() {
 function NewEntryForm({ memberId, date }: { memberId: string; date: string | undefined }) {
   const memberQuery = useMember(memberId);
   const createEntry = useCreateEntry();
-  const getIdempotencyKey = useIdempotencyKey();
+  const getSubmissionId = useSubmissionId();
   const title = getText('entry.editor.addTitle');
 
   async function handleSubmit({ proposal, reason }: EntrySubmission) {
     if (!proposal) return undefined;
     const { siteId, start, end } = proposal;
     const input = { memberId, siteId, start, end, breaks: toBreakInputs(proposal), reason };
-    await createEntry.mutateAsync({ ...input, id: getIdempotencyKey(input) });
+    await createEntry.mutateAsync({ ...input, id: getSubmissionId(input) });
     return getText('entry.editor.saved');
   }
 

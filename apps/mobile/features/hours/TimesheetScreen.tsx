@@ -11,7 +11,7 @@ import { CardsSkeleton } from '@/components/ui/Skeleton';
 import { ColoredHeader } from '@/components/ui/TabScreen';
 import { Text } from '@/components/ui/Text';
 import { openEntryEditor } from '@/features/entry/navigation';
-import { useMember } from '@/features/member/queries';
+import { useMember } from '@/features/member/useMember';
 import { getText } from '@/lib/i18n';
 import { formatDate } from '@/lib/time/formatter';
 

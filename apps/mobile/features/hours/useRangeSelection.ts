@@ -2,8 +2,7 @@ import type { HoursRange } from '@arrivo/api-client';
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { parseDateParam } from '@/features/entry/routeParams';
-import { useFormatter } from '@/lib/time/context';
-import { useNow } from '@/lib/time/useNow';
+import { useToday } from '@/lib/time/useToday';
 
 export interface RangeSelection {
   range: HoursRange;
@@ -18,7 +17,7 @@ export interface RangeSelection {
 /** Keeps the selection in the route's parameters, so that a link can open any range. */
 export function useRangeSelection(defaultRange: HoursRange): RangeSelection {
   const params = useLocalSearchParams<{ range?: string; date?: string }>();
-  const today = useFormatter().getDate(useNow());
+  const today = useToday();
   return {
     range: params.range === 'week' || params.range === 'period' ? params.range : defaultRange,
     date: parseDateParam(params.date) ?? today,
