@@ -1,17 +1,15 @@
-import type { CorrectionRequest, TimeEntry } from '@arrivo/api-client';
+import type { TimeEntry } from '@arrivo/api-client';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { confirmAction } from '@/components/ui/confirmDialog';
 import { Notice } from '@/components/ui/Notice';
-import { showSnackbar } from '@/components/ui/snackbar';
 import { Text } from '@/components/ui/Text';
 import { CorrectionComparison } from '@/features/correction/CorrectionComparison';
 import { CorrectionDeltaBadge } from '@/features/correction/CorrectionDeltaBadge';
 import { usePendingCorrections } from '@/features/hours/queries';
-import { useWithdrawRequest } from '@/features/request/queries';
+import { WithdrawButton } from '@/features/request/WithdrawButton';
 import { getText } from '@/lib/i18n';
 
 export function PendingCorrectionCard({ entry, isOwn }: { entry: TimeEntry; isOwn: boolean }) {
@@ -34,7 +32,7 @@ export function PendingCorrectionCard({ entry, isOwn }: { entry: TimeEntry; isOw
       <Text>“{request.reason}”</Text>
       {request.isOutdated && <Notice tone="warning" message={getText('entry.detail.outdated')} />}
       {isOwn ? (
-        <WithdrawButton request={request} />
+        <WithdrawButton request={request} summary={getText('entry.detail.requestedChange')} />
       ) : (
         <Button
           variant="secondary"
@@ -45,22 +43,4 @@ export function PendingCorrectionCard({ entry, isOwn }: { entry: TimeEntry; isOw
       )}
     </Card>
   );
-}
-
-function WithdrawButton({ request }: { request: CorrectionRequest }) {
-  const withdrawRequest = useWithdrawRequest(request.id);
-
-  async function handleWithdraw() {
-    const isConfirmed = await confirmAction({
-      title: getText('entry.detail.withdrawTitle'),
-      message: getText('entry.detail.withdrawMessage'),
-      confirmLabel: getText('entry.detail.withdraw'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await withdrawRequest.mutateAsync();
-    showSnackbar(getText('entry.detail.withdrawn'));
-  }
-
-  return <Button variant="outline" isCompact label={getText('entry.detail.withdraw')} onPress={handleWithdraw} />;
 }
