@@ -59,7 +59,7 @@ test('opens a request from the inbox and delivers the rejection with its comment
   await expect(phone.getText('Removes 5 shifts · 42 h 30 min')).toBeVisible();
   await phone.pressButton('Reject: Maya Chen');
   await phone.getField('Comment').fill('Inventory week');
-  await phone.pressButton('Reject');
+  await phone.pressButton('Reject request');
 
   await expect(phone.getText('Nothing waiting for you')).toBeVisible();
   expect(await company.readEmail('maya', /Comment: .*/)).toBe('Comment: “Inventory week”');

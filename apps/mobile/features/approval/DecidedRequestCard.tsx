@@ -23,7 +23,12 @@ function ChangeTimeOffButton({ request }: { request: TimeOffRequest }) {
         isCompact
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <TimeOffChangeSheet request={request} onClose={() => setIsOpen(false)} />}
+      <TimeOffChangeSheet
+        key={`${request.startDate} ${request.endDate}`}
+        request={request}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

@@ -36,7 +36,7 @@ export function DecisionSheet({
           {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
           <EqualColumns>
             <Button
-              label={getText('approvals.reject')}
+              label={getText(hasApproveButton ? 'approvals.reject' : 'approvals.confirmReject')}
               variant={hasApproveButton ? 'outline' : 'danger'}
               onPress={() => onDecide('reject')}
             />

@@ -45,7 +45,7 @@ test('rejects with a comment after asking', async () => {
 
   await pressButton('Reject: Luis Romero');
   fireEvent.changeText(screen.getByLabelText('Comment'), 'Inventory week');
-  await pressButton('Reject');
+  await pressButton('Reject request');
 
   expect(app.server.listRequests('post', '/requests/time-off-1/decision')).toMatchObject([
     { body: { decision: 'reject', note: 'Inventory week' } },
@@ -135,6 +135,16 @@ describe('changing approved time off', () => {
     await pressButton('Save new dates');
 
     expect(await screen.findByText('Choose a day within Feb 8 – 12.')).toBeOnTheScreen();
+  });
+
+  test('keeps the draft when the sheet closes', async () => {
+    await openChangeSheet();
+    fireEvent.changeText(screen.getByLabelText('Comment'), 'Inventory week');
+
+    await pressButton('Close');
+    await pressButton('Shorten or cancel: Luis Romero');
+
+    expect(screen.getByDisplayValue('Inventory week')).toBeOnTheScreen();
   });
 
   test('cancels it', async () => {

@@ -1,10 +1,13 @@
 import type { AnyRequest } from '@arrivo/api-client';
+import { View } from 'react-native';
 
 import { IconTile } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { CorrectionComparison } from '@/features/correction/CorrectionComparison';
 import { getText } from '@/lib/i18n';
+import { useFormatter } from '@/lib/time/context';
+import { formatDate } from '@/lib/time/formatter';
 
 import { describeRequest, getRequesterNote } from './describeRequest';
 import { RequestCardFrame } from './RequestCardFrame';
@@ -19,6 +22,7 @@ function canWithdraw(request: AnyRequest, today: string): boolean {
 
 export function OwnRequestCard({ request, today }: { request: AnyRequest; today: string }) {
   const { icon, title, detail } = describeRequest(request, today);
+  const { getDate } = useFormatter();
   const note = getRequesterNote(request);
 
   return (
@@ -38,7 +42,14 @@ export function OwnRequestCard({ request, today }: { request: AnyRequest; today:
         </Text>
       ) : null}
       <RequestOutcome request={request} />
-      {canWithdraw(request, today) && <WithdrawButton request={request} summary={`${title}, ${detail}`} />}
+      {canWithdraw(request, today) && (
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <Text variant="secondary">
+            {getText('requests.sentOn', { date: formatDate(getDate(request.createdAt), 'short') })}
+          </Text>
+          <WithdrawButton request={request} summary={`${title}, ${detail}`} />
+        </View>
+      )}
     </RequestCardFrame>
   );
 }

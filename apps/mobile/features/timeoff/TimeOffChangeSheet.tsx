@@ -23,8 +23,14 @@ const ERROR_TEXTS: ErrorTexts = {
   time_off_not_approved: 'timeOff.errors.notApproved',
 };
 
-/** Lets a manager shorten or cancel approved time off. */
-export function TimeOffChangeSheet({ request, onClose }: { request: TimeOffRequest; onClose: () => void }) {
+interface TimeOffChangeSheetProps {
+  request: TimeOffRequest;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** Lets a manager shorten or cancel approved time off. It stays mounted while closed, which keeps its draft. */
+export function TimeOffChangeSheet({ request, isOpen, onClose }: TimeOffChangeSheetProps) {
   const { startDate, endDate, memberName: name } = request;
   const canShorten = startDate !== endDate;
   const [mode, setMode] = useState<'shorten' | 'cancel'>(canShorten ? 'shorten' : 'cancel');
@@ -52,6 +58,7 @@ export function TimeOffChangeSheet({ request, onClose }: { request: TimeOffReque
   const cancelTimeOff = () =>
     reportOutcome(cancellation.mutateAsync(form.getValues('note')), 'timeOff.change.cancelled');
 
+  if (!isOpen) return null;
   return (
     <Sheet
       title={getText('timeOff.change.title', { name })}

@@ -28,14 +28,15 @@ function TypeField({ value, onChange }: { value: TimeOffType; onChange: (type: T
     <Field label={label}>
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
         {TIME_OFF_TYPES.map((type) => (
-          <Chip
-            key={type}
-            role="radio"
-            label={getText(`timeOff.types.${type}`)}
-            icon={TIME_OFF_ICONS[type]}
-            isSelected={type === value}
-            onPress={() => onChange(type)}
-          />
+          <View key={type} className="min-w-[48%] grow basis-auto">
+            <Chip
+              role="radio"
+              label={getText(`timeOff.types.${type}`)}
+              icon={TIME_OFF_ICONS[type]}
+              isSelected={type === value}
+              onPress={() => onChange(type)}
+            />
+          </View>
         ))}
       </View>
     </Field>

@@ -12,6 +12,7 @@ export const approvals = {
   recentDecisions: 'Recent decisions',
   approve: 'Approve',
   reject: 'Reject',
+  confirmReject: 'Reject request',
   rejectTitle: 'Reject this request?',
   addComment: 'Add a comment',
   comment: 'Comment',

@@ -1,5 +1,5 @@
 export const requests = {
-  subtitle: 'Ask your manager for something',
+  subtitle: 'Time off, corrections and sites',
   pendingCount: { one: '1 waiting for a decision', other: '%{count} waiting for a decision' },
   new: { timeOff: 'Time off', missingShift: 'Missing shift', site: 'New site' },
   sections: { pending: 'Waiting', upcoming: 'Coming up', history: 'Earlier' },
@@ -25,6 +25,7 @@ export const requests = {
     cancelled: 'Cancelled by %{name}',
     shortened: 'Shortened from %{dates} by %{name}',
   },
+  sentOn: 'Sent %{date}',
   outdated: 'This shift changed after you asked. Withdraw this and ask again if it’s still wrong.',
   send: 'Send request',
   sent: 'Request sent to your manager',

@@ -1,7 +1,7 @@
 export const timeOff = {
   types: { vacation: 'Vacation', sick: 'Sick', unpaid: 'Unpaid', other: 'Other' },
   titles: { vacation: 'Vacation', sick: 'Sick leave', unpaid: 'Unpaid leave', other: 'Time off' },
-  dayCount: { one: '1 day', other: '%{count} days' },
+  dayCount: { one: '1\u00a0day', other: '%{count}\u00a0days' },
   form: {
     title: 'Request time off',
     type: 'Type',

@@ -14,6 +14,7 @@ export const approvals: typeof english = {
   recentDecisions: 'Decisiones recientes',
   approve: 'Aprobar',
   reject: 'Rechazar',
+  confirmReject: 'Rechazar solicitud',
   rejectTitle: '¿Rechazar esta solicitud?',
   addComment: 'Agregar un comentario',
   comment: 'Comentario',

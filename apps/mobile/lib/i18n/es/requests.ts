@@ -1,7 +1,7 @@
 import type { requests as english } from '../en/requests';
 
 export const requests: typeof english = {
-  subtitle: 'Pide algo a tu encargado',
+  subtitle: 'Ausencias, correcciones y sitios',
   pendingCount: { one: '1 espera una decisión', other: '%{count} esperan una decisión' },
   new: { timeOff: 'Ausencia', missingShift: 'Falta un turno', site: 'Nuevo sitio' },
   sections: { pending: 'En espera', upcoming: 'Próximas', history: 'Anteriores' },
@@ -27,6 +27,7 @@ export const requests: typeof english = {
     cancelled: 'Cancelada por %{name}',
     shortened: 'Acortada por %{name} (era %{dates})',
   },
+  sentOn: 'Enviada el %{date}',
   outdated: 'Este turno cambió después de tu solicitud. Retírala y pide otra si sigue mal.',
   send: 'Enviar solicitud',
   sent: 'Solicitud enviada a tu encargado',

@@ -3,7 +3,7 @@ import type { timeOff as english } from '../en/timeOff';
 export const timeOff: typeof english = {
   types: { vacation: 'Vacaciones', sick: 'Enfermedad', unpaid: 'Sin sueldo', other: 'Otro' },
   titles: { vacation: 'Vacaciones', sick: 'Enfermedad', unpaid: 'Permiso sin sueldo', other: 'Ausencia' },
-  dayCount: { one: '1 día', other: '%{count} días' },
+  dayCount: { one: '1\u00a0día', other: '%{count}\u00a0días' },
   form: {
     title: 'Solicitar una ausencia',
     type: 'Tipo',
