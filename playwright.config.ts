@@ -1,19 +1,8 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
-const APP_PORT = process.env.E2E_APP_PORT ?? '8091';
+import { findChromium } from './dev/findChromium';
 
-function findChromium(): string {
-  const directories = process.env.PATH?.split(path.delimiter) ?? [];
-  const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
-    directories.map((directory) => path.join(directory, name)),
-  );
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath) throw new Error('chromium is not on PATH; install it or set CHROMIUM_PATH');
-  return executablePath;
-}
+const APP_PORT = process.env.E2E_APP_PORT ?? '8091';
 
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',

@@ -5,9 +5,12 @@ import { CountBadge } from '@/components/ui/Badge';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { usePendingApprovalCount } from '@/features/approval/usePendingApprovalCount';
+import { useShift } from '@/features/clock/hooks';
+import { SHIFT_ACCENTS, SHIFT_REFRESH_INTERVAL_MS } from '@/features/today/shiftDisplay';
 import { getText, type TextKey } from '@/lib/i18n';
 import type { AccentName } from '@/lib/theme/tokens';
 import { AccentContext } from '@/lib/theme/useTheme';
+import { useNow } from '@/lib/time/useNow';
 
 interface TabDefinition {
   labelKey: TextKey;
@@ -70,6 +73,7 @@ function TabButton({ tab, count, isSelected, isCrowded, onPress }: TabButtonProp
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const pendingApprovalCount = usePendingApprovalCount();
+  const { status } = useShift(useNow(SHIFT_REFRESH_INTERVAL_MS));
 
   return (
     <View
@@ -83,7 +87,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           tab && (
             <TabButton
               key={key}
-              tab={tab}
+              tab={name === 'index' ? { ...tab, accent: SHIFT_ACCENTS[status] } : tab}
               count={name === 'approvals' ? pendingApprovalCount : 0}
               isSelected={index === state.index}
               isCrowded={state.routes.length > 5}

@@ -1,5 +1,6 @@
 import type { DeviceAdapter } from '../adapters';
 import { getLocaleTag, getText } from '../i18n';
+import { countDaysBetween } from './dates';
 import { SECOND_MS, type Instant } from './units';
 import { getUtcOffsetMs, getWallClock } from './zonedTime';
 
@@ -97,11 +98,33 @@ export function createFormatter(timeZone: string, device: Pick<DeviceAdapter, 't
     return `${formatDate(getDate(instant), style)} · ${formatTime(instant)}`;
   }
 
+  /** Returns "today", "tomorrow", "Monday", or the date when a weekday would be ambiguous. */
+  function formatUpcomingDay(instant: Instant, now: number): string {
+    const dayCount = countDaysBetween(getDate(now), getDate(instant));
+    if (dayCount <= 1) return getText(dayCount === 1 ? 'ui.time.tomorrow' : 'ui.time.today');
+    return formatDate(getDate(instant), dayCount < 7 ? 'weekday' : 'short');
+  }
+
+  /** Returns "tomorrow at 07:00". */
+  function formatUpcomingTime(instant: Instant, now: number): string {
+    return getText('ui.time.dayAndTime', { day: formatUpcomingDay(instant, now), time: formatTime(instant) });
+  }
+
   /** Names the organization's zone when the phone's clock differs from it at `instant`. */
   function getZoneNote(instant: Instant): string | undefined {
     if (getUtcOffsetMs(instant, timeZone) === getUtcOffsetMs(instant, device.timeZone)) return undefined;
     return getText('ui.time.zoneNote', { city: timeZone.replace(/.*\//, '').replaceAll('_', ' ') });
   }
 
-  return { timeZone, formatTimeOfDay, formatTime, formatTimeRange, formatDateTime, getDate, getZoneNote };
+  return {
+    timeZone,
+    formatTimeOfDay,
+    formatTime,
+    formatTimeRange,
+    formatDateTime,
+    formatUpcomingDay,
+    formatUpcomingTime,
+    getDate,
+    getZoneNote,
+  };
 }

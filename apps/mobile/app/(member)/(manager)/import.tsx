@@ -1,6 +1,1 @@
-import { TabScreen } from '@/components/ui/TabScreen';
-import { getText } from '@/lib/i18n';
-
-export default function Screen() {
-  return <TabScreen title={getText('ui.tabs.team')} />;
-}
+export { ImportScreen as default } from '@/features/csvimport/ImportScreen';

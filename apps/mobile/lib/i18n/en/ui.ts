@@ -49,5 +49,12 @@ export const ui = {
   crash: { title: 'Something went wrong', message: 'Your punches are safe on this phone.' },
   notFound: { title: 'This page doesn’t exist', message: 'The link may be old or incomplete.', action: 'Go to Today' },
   duration: { minutes: '%{minutes} min', hoursAndMinutes: '%{hours} h %{minutes} min' },
-  time: { am: '%{time}\u00a0AM', pm: '%{time}\u00a0PM', zoneNote: '%{city} time' },
+  time: {
+    am: '%{time}\u00a0AM',
+    pm: '%{time}\u00a0PM',
+    today: 'today',
+    tomorrow: 'tomorrow',
+    dayAndTime: '%{day} at %{time}',
+    zoneNote: '%{city} time',
+  },
 };

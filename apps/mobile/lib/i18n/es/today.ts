@@ -1,3 +1,104 @@
 import type { today as english } from '../en/today';
 
-export const today: typeof english = {};
+export const today: typeof english = {
+  status: { off: 'Fuera de turno', onShift: 'En turno', onBreak: 'En descanso' },
+  dial: {
+    since: 'desde %{time}',
+    sinceLessBreaks: 'desde %{time}, menos\n%{duration} de descanso',
+    unpaidBreak: 'desde %{time} · sin pago',
+    paidBreak: 'desde %{time}\npagado hasta %{duration}',
+    startsIn: 'Empieza en %{duration}',
+    startsNow: 'El turno empieza ahora',
+    startedAgo: 'Empezó hace %{duration}',
+    clockedOut: 'Salida marcada',
+    nextShift: 'Próximo turno: %{day}',
+    noShift: 'Sin turno programado',
+  },
+  until: 'hasta %{time}',
+  actions: {
+    clockIn: 'Marcar entrada',
+    clockOut: 'Salir',
+    startBreak: 'Descansar',
+    endBreak: 'Reanudar',
+    switchSite: 'Cambiar de sitio',
+    chooseSite: 'Otro sitio',
+  },
+  sitePicker: { clockInTitle: 'Marcar entrada en', switchTitle: 'Cambiar a' },
+  undo: {
+    inTitle: 'Entrada: %{time}',
+    outTitle: 'Salida: %{time}',
+    timeLeft: 'Tienes %{minutes} min para deshacer',
+    inUndone: 'Entrada deshecha',
+    outUndone: 'Salida deshecha',
+    tooLate: 'Ya no se puede deshacer. Pide una corrección.',
+  },
+  pendingExit: {
+    title: 'Saliste de %{site}: %{time}',
+    message: 'Esa será tu hora de salida si no vuelves antes de %{time}.',
+    action: 'Sigo trabajando',
+  },
+  offers: {
+    dismiss: 'No',
+    expired: 'Esa llegada ya es muy antigua. Marca tu entrada a mano.',
+    arrival: {
+      title: '¿Estás en %{site}?',
+      message: 'Parece que llegaste (%{time}), pero no pudimos confirmarlo.',
+      action: 'Sí, marcar',
+    },
+    missingShift: {
+      title: '¿Trabajaste en %{site}?',
+      message: 'Llegaste el %{dateTime} y no se marcó tu entrada.',
+      action: 'Agregar turno',
+    },
+    paidBreak: {
+      title: '¿Fue un descanso pagado?',
+      message: 'Saliste de %{site} y volviste a tiempo para que se pague.',
+      action: 'Solicitarlo',
+    },
+  },
+  failedPunch: {
+    titles: {
+      in: 'No se registró una entrada',
+      out: 'No se registró una salida',
+      breakStart: 'No se registró el inicio de un descanso',
+      breakEnd: 'No se registró el fin de un descanso',
+      undo: 'No se pudo deshacer una marcación',
+    },
+    reasons: {
+      corrected: 'Ese registro ya se había cambiado.',
+      overlap: 'Se cruzaría con otro registro.',
+      tooLong: 'El turno duraría más de 24 horas.',
+      wrongClock: 'La fecha o la hora de tu teléfono parece incorrecta.',
+      lateUndo: 'El tiempo para deshacer ya había pasado.',
+      other: 'No encaja con tus horas registradas.',
+    },
+    fix: 'Corregir',
+    dismiss: 'Descartar',
+    dismissTitle: '¿Descartar esta marcación?',
+    dismissMessage: 'No contará en tus horas. Descártala solo si tus horas ya están bien.',
+  },
+  missingClockOut: {
+    title: 'Falta la salida del %{date}',
+    message: 'Ese turno cuenta como 0 hasta que agregues su fin.',
+    action: 'Agregar la hora de salida',
+  },
+  conflict: {
+    title: 'Revisa tus horas del %{date}',
+    message: 'Puede que las horas registradas no estén bien.',
+    action: 'Revisar las horas',
+  },
+  sync: {
+    offline: 'Sin conexión',
+    unsent: 'Sin enviar',
+    saved: { one: '1 marcación guardada en este teléfono', other: '%{count} marcaciones guardadas en este teléfono' },
+    sentWhenOnline: { one: 'Se enviará cuando tengas conexión', other: 'Se enviarán cuando tengas conexión' },
+    retrying: 'Arrivo sigue intentando el envío',
+    sendNow: 'Enviar',
+  },
+  entries: { title: 'Registros de hoy', empty: 'Aún no hay nada. Tu turno aparece aquí al marcar tu entrada.' },
+  week: { title: 'Esta semana', scheduled: 'de %{duration} programadas' },
+  loadFailed: {
+    title: 'No se pueden leer tus marcaciones',
+    message: 'Siguen en este teléfono. Desbloquéalo o libera espacio y vuelve a intentarlo.',
+  },
+};

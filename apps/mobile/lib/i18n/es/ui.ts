@@ -55,5 +55,12 @@ export const ui: typeof english = {
     action: 'Ir a Hoy',
   },
   duration: { minutes: '%{minutes} min', hoursAndMinutes: '%{hours} h %{minutes} min' },
-  time: { am: '%{time}\u00a0a.m.', pm: '%{time}\u00a0p.m.', zoneNote: 'hora de %{city}' },
+  time: {
+    am: '%{time}\u00a0a.m.',
+    pm: '%{time}\u00a0p.m.',
+    today: 'hoy',
+    tomorrow: 'mañana',
+    dayAndTime: '%{day}, %{time}',
+    zoneNote: 'hora de %{city}',
+  },
 };

@@ -1,0 +1,1 @@
+export { AutomaticClockingScreen as default } from '@/features/automation/AutomaticClockingScreen';
