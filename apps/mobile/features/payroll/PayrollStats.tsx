@@ -9,9 +9,19 @@ import { formatRoundedHours } from './payTypes';
 
 const UNKNOWN_VALUE = '–';
 
-function formatConfirmations(report: PayrollReport): string {
+/** Counts the people with hours until confirming is possible, and then the confirmations. */
+function PeopleTile({ report }: { report?: PayrollReport }) {
+  if (!report) return <StatTile label={getText('payroll.stats.confirmed')} value={UNKNOWN_VALUE} />;
+  if (report.status === 'inProgress') {
+    const memberCount = report.members.filter((member) => member.totalMinutes > 0).length;
+    return <StatTile label={getText('payroll.stats.people')} value={String(memberCount)} />;
+  }
   const { confirmedCount, awaitingCount } = countConfirmations(report);
-  return getText('payroll.stats.confirmedCount', { confirmed: confirmedCount, total: confirmedCount + awaitingCount });
+  const value = getText('payroll.stats.confirmedCount', {
+    confirmed: confirmedCount,
+    total: confirmedCount + awaitingCount,
+  });
+  return <StatTile label={getText('payroll.stats.confirmed')} value={value} />;
 }
 
 /** The header's figures. The tiles keep their space while there is no report. */
@@ -22,10 +32,7 @@ export function PayrollStats({ report }: { report?: PayrollReport }) {
 
   return (
     <EqualColumns>
-      <StatTile
-        label={getText('payroll.stats.confirmed')}
-        value={report ? formatConfirmations(report) : UNKNOWN_VALUE}
-      />
+      <PeopleTile report={report} />
       <StatTile
         label={getText('payroll.payTypes.regularMinutes')}
         value={report ? formatRoundedHours(report.regularMinutes) : UNKNOWN_VALUE}

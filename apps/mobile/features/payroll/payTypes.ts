@@ -26,9 +26,13 @@ export function listPayTypeAmounts(
     .map((payType) => getText(`payroll.payTypeAmounts.${payType}`, { duration: formatMinutes(minutes[payType]) }));
 }
 
-/** Returns "6.5 h" or "1,431 h", for a tile that has no room for minutes. */
+/** Returns "6.5 h", "431 h" or "1.4k h", for a tile that has room for three digits. */
 export function formatRoundedHours(minutes: number): string {
   const hours = minutes / 60;
-  const maximumFractionDigits = hours < 1 ? 2 : hours < 1000 ? 1 : 0;
-  return getText('payroll.stats.hours', { hours: hours.toLocaleString(getLocaleTag(), { maximumFractionDigits }) });
+  const isInThousands = Math.round(hours) >= 1000;
+  const figure = isInThousands ? hours / 1000 : hours;
+  const maximumFractionDigits = figure < (isInThousands ? 10 : 100) ? 1 : 0;
+  return getText(isInThousands ? 'payroll.stats.thousandHours' : 'payroll.stats.hours', {
+    hours: figure.toLocaleString(getLocaleTag(), { maximumFractionDigits }),
+  });
 }

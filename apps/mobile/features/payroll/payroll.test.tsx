@@ -141,6 +141,26 @@ describe('the payroll tab', () => {
     expect(await screen.findByText('Pay period Jan 18 – 31')).toBeOnTheScreen();
   });
 
+  test('shows the rest of a long section on request', async () => {
+    const members = Array.from({ length: 10 }, (_, index) => createLine(`Member ${index}`));
+    await renderApp(await createPayrollApp({ members }), PAYROLL_URL);
+    await screen.findByText('Member 0');
+    expect(screen.queryByText('Member 8')).toBeNull();
+
+    await pressButton('Show all 10');
+
+    expect(await screen.findByText('Member 8')).toBeOnTheScreen();
+  });
+
+  test('finds a member of a large team whatever the accents', async () => {
+    const members = [...Array.from({ length: 20 }, (_, index) => createLine(`Member ${index}`)), createLine('Zoë')];
+    await renderApp(await createPayrollApp({ members }), PAYROLL_URL);
+
+    fireEvent.changeText(await screen.findByLabelText('Search people'), 'zoe');
+
+    expect(await screen.findByText('Zoë')).toBeOnTheScreen();
+  });
+
   test('shows an empty state for a period without hours', async () => {
     await renderApp(await createPayrollApp({ members: [createLine('Dana', { totalMinutes: 0 })] }), PAYROLL_URL);
 

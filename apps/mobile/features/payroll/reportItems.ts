@@ -6,7 +6,7 @@ import { includesSearchText } from '@/lib/search';
 import { sumTimeOffMinutes } from './payTypes';
 
 /** A longer section is cut to this many rows until it is expanded, so that the sections below stay within reach. */
-export const COLLAPSED_ROW_COUNT = 8;
+const COLLAPSED_ROW_COUNT = 8;
 
 const SECTIONS = ['attention', 'awaiting', 'adjustments', 'hours', 'confirmed', 'withoutHours'] as const;
 

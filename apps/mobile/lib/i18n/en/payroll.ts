@@ -8,6 +8,8 @@ export const payroll = {
     confirmed: 'Confirmed',
     confirmedCount: '%{confirmed} of %{total}',
     hours: '%{hours}\u00a0h',
+    thousandHours: '%{hours}k\u00a0h',
+    people: 'People',
     overtimeWithDoubleTime: 'Overtime, plus %{hours} double',
   },
   payTypes: { regularMinutes: 'Regular', overtimeMinutes: 'Overtime', doubleTimeMinutes: 'Double time' },
@@ -105,7 +107,7 @@ export const payroll = {
     spreadsheets: 'For a spreadsheet',
     vendors: 'For your payroll system',
     notClosed: 'This period isn’t closed, so its hours can still change. Close it before you run payroll.',
-    blocked: 'Add the missing details first.',
+    blocked: 'Add the missing details, listed under the formats.',
     missing: 'Missing details',
     askAdmin: 'Ask an admin to add this.',
     formats: {

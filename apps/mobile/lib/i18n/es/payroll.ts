@@ -10,6 +10,8 @@ export const payroll: typeof english = {
     confirmed: 'Confirmaron',
     confirmedCount: '%{confirmed} de %{total}',
     hours: '%{hours}\u00a0h',
+    thousandHours: '%{hours}k\u00a0h',
+    people: 'Personas',
     overtimeWithDoubleTime: 'Horas extra, más %{hours} dobles',
   },
   payTypes: { regularMinutes: 'Normales', overtimeMinutes: 'Horas extra', doubleTimeMinutes: 'Horas dobles' },
@@ -107,7 +109,7 @@ export const payroll: typeof english = {
     spreadsheets: 'Para una hoja de cálculo',
     vendors: 'Para tu sistema de nómina',
     notClosed: 'Este período no está cerrado y sus horas aún pueden cambiar. Ciérralo antes de procesar la nómina.',
-    blocked: 'Primero agrega los datos que faltan.',
+    blocked: 'Agrega los datos que faltan, indicados debajo de los formatos.',
     missing: 'Datos que faltan',
     askAdmin: 'Pide a un administrador que lo agregue.',
     formats: {
