@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
+import { confirmAction } from '@/components/ui/confirmDialog';
 import { FormError, FormTextField } from '@/components/ui/FormFields';
 import { Sheet } from '@/components/ui/Sheet';
 import { showSnackbar } from '@/components/ui/snackbar';
@@ -24,6 +26,8 @@ export function EditNameSheet({ onDismiss }: { onDismiss: () => void }) {
   const { displayName } = useMe().member;
   const session = useSessionService();
   const form = useForm({ resolver: zodResolver(nameFormSchema), defaultValues: { displayName } });
+  const { isDirty } = form.formState;
+  const [isConfirming, setIsConfirming] = useState(false);
   const nameUpdate = useApiMutation(['members', 'onsite'], async (api, body: z.infer<typeof nameFormSchema>) =>
     session.updateSession(await api.patch('/me', { body })),
   );
@@ -38,10 +42,26 @@ export function EditNameSheet({ onDismiss }: { onDismiss: () => void }) {
     }),
   );
 
+  async function requestDismissal(): Promise<void> {
+    if (!isDirty) return onDismiss();
+    setIsConfirming(true);
+    const isConfirmed = await confirmAction({
+      title: getText('ui.discard.title'),
+      message: getText('ui.discard.message'),
+      confirmLabel: getText('ui.discard.confirm'),
+      cancelLabel: getText('ui.discard.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) onDismiss();
+    else setIsConfirming(false);
+  }
+
+  // The sheet would cover the dialog. The form keeps its value while the sheet is unmounted.
+  if (isConfirming) return null;
   return (
     <Sheet
       title={getText('me.name.edit')}
-      onDismiss={onDismiss}
+      onDismiss={requestDismissal}
       footer={
         <>
           <FormError control={form.control} />

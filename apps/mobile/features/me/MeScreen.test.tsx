@@ -47,6 +47,17 @@ test('keeps the typed name when saving fails', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya Ortiz');
 });
 
+test('asks before closing an edited name, and keeps it on request', async () => {
+  await renderMe();
+  await pressButton('Edit name');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Maya Ortiz');
+  await pressButton('Close');
+
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya Ortiz');
+});
+
 test('turns Stay ready on', async () => {
   const app = await renderMe();
 

@@ -10,7 +10,7 @@ export const auth = {
     invalid: 'Enter an email like name@example.com.',
     submit: 'Send code',
     haveCode: 'I already have a code',
-    noInvitationHint: 'Arrivo is by invitation. If you don’t have one, ask your manager.',
+    noInvitationHint: 'No invitation yet? Ask your manager.',
   },
   code: {
     title: 'Check your email',
@@ -25,7 +25,7 @@ export const auth = {
   },
   organization: {
     title: 'Choose your employer',
-    message: 'This email is used by more than one. They can’t see each other.',
+    message: 'More than one invited this email. They aren’t told about each other.',
   },
   errors: {
     noInvitation: 'No active invitation for this email.',

@@ -12,7 +12,7 @@ export const auth: typeof english = {
     invalid: 'Escribe un correo como nombre@ejemplo.com.',
     submit: 'Enviar código',
     haveCode: 'Ya tengo un código',
-    noInvitationHint: 'Arrivo funciona por invitación. Si no tienes una, pídela a tu encargado.',
+    noInvitationHint: '¿No tienes invitación? Pídela a tu encargado.',
   },
   code: {
     title: 'Revisa tu correo',
@@ -27,7 +27,7 @@ export const auth: typeof english = {
   },
   organization: {
     title: 'Elige tu empresa',
-    message: 'Más de una usa este correo. Ninguna sabe de las demás.',
+    message: 'Más de una invitó a este correo. Ninguna sabe de las demás.',
   },
   errors: {
     noInvitation: 'No hay una invitación activa para este correo.',
