@@ -6,12 +6,9 @@ import { ListCard } from '@/components/ui/Card';
 import { IconTile, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { showSnackbar } from '@/components/ui/snackbar';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { Text } from '@/components/ui/Text';
-import { getClockErrorMessage } from '@/features/clock/clockService';
-import { useClockPreferences, useClockService } from '@/features/clock/hooks';
+import { StayReadyRow } from '@/features/automation/StayReadyRow';
 import { useMe } from '@/features/session/context';
 import { useAdapters } from '@/lib/adapters/context';
 import { getText } from '@/lib/i18n';
@@ -33,21 +30,6 @@ function LinkRow({ textKey, icon, href }: LinkRowProps) {
       subtitle={getText(`${textKey}.subtitle`)}
       leading={<IconTile name={icon} />}
       onPress={() => router.push(href)}
-    />
-  );
-}
-
-function StayReadyRow() {
-  const clock = useClockService();
-  return (
-    <SwitchRow
-      title={getText('me.stayReady.title')}
-      subtitle={getText('me.stayReady.subtitle')}
-      leading={<IconTile name="moon-outline" />}
-      value={useClockPreferences().keepRegionsRegistered}
-      onChange={(isOn) =>
-        clock.setKeepRegionsRegistered(isOn).catch((error) => showSnackbar(getClockErrorMessage(error)))
-      }
     />
   );
 }

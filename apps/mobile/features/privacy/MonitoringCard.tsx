@@ -4,19 +4,7 @@ import { Row } from '@/components/ui/Row';
 import { useAssignedSites, useMonitoring, usePermissions } from '@/features/clock/hooks';
 import { getText } from '@/lib/i18n';
 import { useFormatter } from '@/lib/time/context';
-import { formatDate, type Formatter } from '@/lib/time/formatter';
-import { DAY_MS } from '@/lib/time/units';
 import { useNow } from '@/lib/time/useNow';
-
-/** Returns "today at 07:00", "Monday at 07:00", or the date when a weekday would be ambiguous. */
-function formatUpcomingTime(instant: number, now: number, formatter: Formatter): string {
-  const [date, time] = [formatter.getDate(instant), formatter.formatTime(instant)];
-  if (date === formatter.getDate(now)) return getText('privacy.monitoring.todayAt', { time });
-  return getText('privacy.monitoring.dayAt', {
-    day: formatDate(date, instant - now < 6 * DAY_MS ? 'weekday' : 'short'),
-    time,
-  });
-}
 
 /** Says whether the OS holds this phone's regions now, and when that next changes. */
 export function MonitoringCard() {
@@ -30,11 +18,11 @@ export function MonitoringCard() {
   function describeNextChange(): string {
     if (isRegistered) {
       if (registeredUntil === undefined) return getText('privacy.monitoring.onShift');
-      return getText('privacy.monitoring.onUntil', { time: formatUpcomingTime(registeredUntil, now, formatter) });
+      return getText('privacy.monitoring.onUntil', { time: formatter.formatUpcomingTime(registeredUntil, now) });
     }
     if (!canRegister) return getText('privacy.monitoring.offNotSetUp');
     if (nextRegistrationAt === undefined) return getText('privacy.monitoring.offNoShift');
-    return getText('privacy.monitoring.offUntil', { time: formatUpcomingTime(nextRegistrationAt, now, formatter) });
+    return getText('privacy.monitoring.offUntil', { time: formatter.formatUpcomingTime(nextRegistrationAt, now) });
   }
 
   return (

@@ -10,10 +10,6 @@ export const me = {
   },
   myShifts: { title: 'My shifts', subtitle: 'When and where you work next' },
   automaticClocking: { title: 'Automatic clocking', subtitle: 'Permissions and reminders' },
-  stayReady: {
-    title: 'Stay ready between shifts',
-    subtitle: 'Clocks you in even if you haven’t opened Arrivo. Never on days off.',
-  },
   myData: { title: 'My data', subtitle: 'What Arrivo collects, and your copy' },
   devices: { title: 'Signed-in devices', subtitle: 'Sign out a phone you no longer use' },
   settings: { title: 'Organization settings', subtitle: 'Pay period, time zone and rules' },

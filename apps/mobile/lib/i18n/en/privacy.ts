@@ -8,8 +8,6 @@ export const privacy = {
     offUntil: 'Back on %{time}, before your shift',
     offNoShift: 'It stays off while you have no shift scheduled',
     offNotSetUp: 'It stays off until automatic clocking is set up',
-    todayAt: 'today at %{time}',
-    dayAt: '%{day} at %{time}',
   },
   collected: {
     title: 'What Arrivo collects',

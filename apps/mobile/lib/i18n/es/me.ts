@@ -12,10 +12,6 @@ export const me: typeof english = {
   },
   myShifts: { title: 'Mis turnos', subtitle: 'Cuándo y dónde trabajas' },
   automaticClocking: { title: 'Marcación automática', subtitle: 'Permisos y recordatorios' },
-  stayReady: {
-    title: 'Siempre listo entre turnos',
-    subtitle: 'Marca tu entrada aunque no hayas abierto Arrivo. Nunca en días libres.',
-  },
   myData: { title: 'Mis datos', subtitle: 'Qué recopila Arrivo, y tu copia' },
   devices: { title: 'Dispositivos con sesión', subtitle: 'Cierra la sesión de un teléfono que ya no usas' },
   settings: { title: 'Ajustes de la organización', subtitle: 'Período de pago, zona horaria y reglas' },

@@ -10,8 +10,6 @@ export const privacy: typeof english = {
     offUntil: 'Se activa %{time}, antes de tu turno',
     offNoShift: 'Sigue apagada mientras no tengas un turno programado',
     offNotSetUp: 'Sigue apagada hasta que configures la marcación automática',
-    todayAt: 'hoy (%{time})',
-    dayAt: 'el %{day} (%{time})',
   },
   collected: {
     title: 'Qué recopila Arrivo',
