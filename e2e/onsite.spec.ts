@@ -18,7 +18,7 @@ test('shows an automatic clock-in on an open screen with no refresh', async ({ p
   await secondPhone.signIn('maya');
   await phone.signIn('dana', '/onsite');
   await expect(phone.getText(/^Live · updated/)).toBeVisible();
-  await expect(phone.getButton(/Maya Chen/)).toContainText('due 08:00');
+  await expect(phone.getButton(/Maya Chen/)).toContainText('Due 08:00');
 
   await secondPhone.arriveAt('Riverside Depot');
 

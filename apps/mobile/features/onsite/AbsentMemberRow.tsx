@@ -17,20 +17,23 @@ function UnattendedShiftRow({ member, siteName, shift }: AbsentMemberRowProps & 
   const formatMoment = useMomentFormat();
   const { status, lastSyncAt } = member;
 
-  const shiftText =
-    status === 'late'
-      ? getText('onsite.due', { time: formatMoment(shift.start) })
-      : formatTimeRange(shift.start, shift.end);
-  const lines = [siteName ? `${siteName} · ${shiftText}` : shiftText];
+  const isLate = status === 'late';
+  const syncText = lastSyncAt
+    ? getText('onsite.lastSync', { time: formatMoment(lastSyncAt) })
+    : getText('onsite.neverSynced');
   // The member may be at work with a phone that has not reached the server.
-  if (status !== 'expected') {
-    lines.push(
-      lastSyncAt ? getText('onsite.lastSync', { time: formatMoment(lastSyncAt) }) : getText('onsite.neverSynced'),
-    );
-  }
-  const lateBadge = status === 'late' && <ElapsedBadge startedAt={shift.start} tone="danger" icon="alert-circle" />;
+  const details = [siteName, status !== 'expected' && syncText].filter(Boolean).join(' · ');
 
-  return <MemberRow member={member} subtitle={lines.join('\n')} trailing={lateBadge} />;
+  return (
+    <MemberRow
+      member={member}
+      subtitle={
+        isLate ? getText('onsite.due', { time: formatMoment(shift.start) }) : formatTimeRange(shift.start, shift.end)
+      }
+      trailing={isLate && <ElapsedBadge startedAt={shift.start} tone="danger" icon="alert-circle" />}
+      details={details}
+    />
+  );
 }
 
 export function AbsentMemberRow({ member, siteName }: AbsentMemberRowProps) {

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { formatDuration } from '@/lib/time/formatter';
 import { countMinutes } from '@/lib/time/units';
 import { useNow } from '@/lib/time/useNow';
@@ -12,9 +13,11 @@ interface MemberRowProps {
   member: { memberId: string; displayName: string };
   subtitle: string;
   trailing?: ReactNode;
+  /** A line across the row's width. */
+  details?: string;
 }
 
-export function MemberRow({ member: { memberId, displayName }, subtitle, trailing }: MemberRowProps) {
+export function MemberRow({ member: { memberId, displayName }, subtitle, trailing, details }: MemberRowProps) {
   return (
     <Row
       title={displayName}
@@ -23,7 +26,9 @@ export function MemberRow({ member: { memberId, displayName }, subtitle, trailin
       trailing={trailing}
       hasChevron={false}
       onPress={() => router.push(`/members/${memberId}`)}
-    />
+    >
+      {details ? <Text variant="secondary">{details}</Text> : null}
+    </Row>
   );
 }
 

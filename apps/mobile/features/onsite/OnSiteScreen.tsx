@@ -28,7 +28,7 @@ function useSubtitle(report: OnSite | undefined, hasError: boolean): string | un
   const isLive = useIsLive() && !hasError;
   const formatMoment = useMomentFormat();
   const { getZoneNote } = useFormatter();
-  if (!report) return undefined;
+  if (!report) return hasError ? undefined : getText('ui.loading');
   const updated = getText(isLive ? 'onsite.updatedLive' : 'onsite.updated', { time: formatMoment(report.updatedAt) });
   const zoneNote = getZoneNote(report.updatedAt);
   return zoneNote ? `${updated} · ${zoneNote}` : updated;

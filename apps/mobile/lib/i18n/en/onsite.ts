@@ -17,7 +17,7 @@ export const onsite = {
     clockedOut: 'Clocked out',
     off: 'Off today',
   },
-  due: 'due %{time}',
+  due: 'Due %{time}',
   lastSync: 'Phone last synced %{time}',
   neverSynced: 'Phone hasn’t synced yet',
   clockedOutAt: 'Left at %{time}',
@@ -30,7 +30,7 @@ export const onsite = {
   },
   empty: {
     title: 'Nobody is clocked in',
-    message: 'People appear here the moment they clock in.',
+    message: 'People appear here as they clock in.',
     noSitesMessage: 'Add your first site, and your team is clocked in when they arrive there.',
     addSite: 'Add a site',
   },

@@ -19,7 +19,7 @@ export const onsite: typeof english = {
     clockedOut: 'Ya salieron',
     off: 'Libres hoy',
   },
-  due: 'entrada %{time}',
+  due: 'Entrada: %{time}',
   lastSync: 'Última sincronización: %{time}',
   neverSynced: 'Su teléfono aún no se ha sincronizado',
   clockedOutAt: 'Salida: %{time}',
