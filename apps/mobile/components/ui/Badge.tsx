@@ -32,10 +32,20 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
 
 /** A count in the corner of a control, whose label states it for screen readers. Renders nothing for 0. */
 export function CountBadge({ count }: { count: number }) {
+  const isOnHeader = use(IsOnHeaderContext);
   if (count === 0) return null;
   return (
-    <View aria-hidden className="min-w-[18px] items-center rounded-full bg-countBadge px-1 py-px">
-      <Text variant="label" weight="bold" color="onHeader" allowFontScaling={false} style={{ fontSize: 11 }}>
+    <View
+      aria-hidden
+      className={`min-w-[18px] items-center rounded-full px-1 py-px ${isOnHeader ? 'bg-onHeader' : 'bg-countBadge'}`}
+    >
+      <Text
+        variant="label"
+        weight="bold"
+        color={isOnHeader ? 'header' : 'onHeader'}
+        allowFontScaling={false}
+        style={{ fontSize: 11 }}
+      >
         {count > 99 ? '99+' : count}
       </Text>
     </View>

@@ -7,22 +7,24 @@ import { navigateBack } from '@/lib/navigation';
 
 import { confirmAction } from './confirmDialog';
 
+/** Resolves with whether the member agrees to lose what they entered. */
+export function confirmDiscard(): Promise<boolean> {
+  return confirmAction({
+    title: getText('ui.discard.title'),
+    message: getText('ui.discard.message'),
+    confirmLabel: getText('ui.discard.confirm'),
+    cancelLabel: getText('ui.discard.cancel'),
+    isDestructive: true,
+  });
+}
+
 /** Asks before the member leaves a form with `hasChanges`. Returns the function that leaves it after a save. */
 export function useDiscardGuard(hasChanges: boolean): (navigate?: () => void) => void {
   const navigation = useNavigation();
   const isSavedRef = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const canLeave =
-      isSavedRef.current ||
-      (await confirmAction({
-        title: getText('ui.discard.title'),
-        message: getText('ui.discard.message'),
-        confirmLabel: getText('ui.discard.confirm'),
-        cancelLabel: getText('ui.discard.cancel'),
-        isDestructive: true,
-      }));
-    if (canLeave) navigation.dispatch(data.action);
+    if (isSavedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return (navigate = navigateBack) => {

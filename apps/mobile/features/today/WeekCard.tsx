@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { CardsSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { sumBy } from '@/features/hours/timesheetDays';
 import { useTimesheet } from '@/features/hours/useTimesheet';
 import { getText } from '@/lib/i18n';
 import { AccentContext } from '@/lib/theme/useTheme';
@@ -15,6 +16,7 @@ export function WeekCard({ today }: { today: string }) {
   const { data: timesheet, error } = useTimesheet({ range: 'week', date: today });
   if (!timesheet) return error ? null : <CardsSkeleton cardCount={1} />;
   const { scheduledMinutes } = timesheet.hours;
+  const runningMinutes = sumBy(timesheet.days, (day) => day.runningMinutes);
 
   return (
     <AccentContext value="hours">
@@ -31,7 +33,14 @@ export function WeekCard({ today }: { today: string }) {
             )}
           </Text>
         </View>
-        {scheduledMinutes > 0 && <ProgressBar fraction={timesheet.totalMinutes / scheduledMinutes} />}
+        {scheduledMinutes > 0 && (
+          <ProgressBar fraction={(timesheet.totalMinutes + runningMinutes) / scheduledMinutes} />
+        )}
+        {runningMinutes > 0 && (
+          <Text variant="secondary">
+            {getText('hours.summary.running', { duration: formatDuration(runningMinutes) })}
+          </Text>
+        )}
       </Card>
     </AccentContext>
   );

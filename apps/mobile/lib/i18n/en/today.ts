@@ -93,8 +93,8 @@ export const today = {
     retrying: 'Arrivo keeps trying to send',
     sendNow: 'Send now',
   },
-  entries: { title: 'Today’s entries', empty: 'Nothing yet. Your shift appears here when you clock in.' },
-  week: { title: 'This week', scheduled: 'of %{duration} scheduled' },
+  entries: { title: 'Today’s entries', empty: 'Nothing yet. Your shift will appear here.' },
+  week: { title: 'This week', scheduled: 'of %{duration}' },
   loadFailed: {
     title: 'Can’t read your punches',
     message: 'They’re still on this phone. Unlock it or free some storage, then try again.',

@@ -95,8 +95,8 @@ export const today: typeof english = {
     retrying: 'Arrivo sigue intentando el envío',
     sendNow: 'Enviar',
   },
-  entries: { title: 'Registros de hoy', empty: 'Aún no hay nada. Tu turno aparece aquí al marcar tu entrada.' },
-  week: { title: 'Esta semana', scheduled: 'de %{duration} programadas' },
+  entries: { title: 'Registros de hoy', empty: 'Aún no hay nada. Tu turno aparecerá aquí.' },
+  week: { title: 'Esta semana', scheduled: 'de %{duration}' },
   loadFailed: {
     title: 'No se pueden leer tus marcaciones',
     message: 'Siguen en este teléfono. Desbloquéalo o libera espacio y vuelve a intentarlo.',
