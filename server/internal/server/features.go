@@ -50,12 +50,8 @@ type (
 	timesheetHandler    = timesheet.Handler
 )
 
-// unimplementedOperations is embedded one level deeper than the handlers, so that their methods take precedence.
-type unimplementedOperations struct{ api.StrictServerInterface }
-
 // featureHandlers implements the one strict interface with the handlers of all features.
 type featureHandlers struct {
-	unimplementedOperations
 	approvalHandler
 	authHandler
 	correctionHandler
