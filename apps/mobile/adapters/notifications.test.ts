@@ -3,7 +3,24 @@ import { AppState, Platform } from 'react-native';
 
 import { CHANNEL_ID, notifications } from './notifications';
 
-jest.mock('expo-notifications');
+// An automatic mock would load the package, which needs a native module that the Android preset lacks.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
+  PermissionStatus: { GRANTED: 'granted', DENIED: 'denied' },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const library = jest.mocked(Notifications);
 const NOW = Date.parse('2027-02-01T13:00:00Z');
