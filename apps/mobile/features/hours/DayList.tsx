@@ -8,16 +8,18 @@ import { createDayAxis, selectListedDays, type TimesheetDay } from './timesheetD
 
 interface DayListProps {
   days: TimesheetDay[];
+  /** When the member was first invited, or undefined until that is known. */
+  joinedAt: string | undefined;
   emptyState: ReactNode;
   onAddShift: (date: string) => void;
   /** Shown below the days, and not with the empty state. */
   children?: ReactNode;
 }
 
-export function DayList({ days, emptyState, onAddShift, children }: DayListProps) {
+export function DayList({ days, joinedAt, emptyState, onAddShift, children }: DayListProps) {
   const formatter = useFormatter();
   const now = useNow();
-  const listedDays = selectListedDays(days, formatter.getDate(now));
+  const listedDays = selectListedDays(days, formatter.getDate(joinedAt ?? now), formatter.getDate(now));
   if (listedDays.length === 0) return emptyState;
 
   const getSpan = createDayAxis(days, formatter.timeZone, now);

@@ -109,6 +109,18 @@ test('lists a requested missing shift on its day', async () => {
   expect(await screen.findByText('08:00 – 16:45 Missing shift')).toBeOnTheScreen();
 });
 
+test('offers to add a scheduled shift without an entry, from the day that the member joined', async () => {
+  const app = await createHoursApp([], { createdAt: '2027-01-28T15:00:00Z' });
+  const noMinutes = { workedMinutes: 0, regularMinutes: 0, overtimeMinutes: 0, doubleTimeMinutes: 0 };
+  const days = ['2027-01-27', '2027-01-28'].map((date) => ({ ...noMinutes, date, scheduledMinutes: 480 }));
+  app.hoursRecords.hoursOverrides = { days };
+
+  await renderApp(app, '/hours?date=2027-01-28');
+
+  expect(await screen.findByRole('button', { name: 'Add shift on Thu, Jan 28' })).toBeOnTheScreen();
+  expect(screen.queryByText('Wed, Jan 27')).toBeNull();
+});
+
 test('leads to the previous period while it is unconfirmed', async () => {
   await renderApp(await createHoursApp([FRIDAY_ENTRY]), '/hours');
 

@@ -5,6 +5,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { CardsSkeleton } from '@/components/ui/Skeleton';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { openCorrectionForm } from '@/features/entry/navigation';
+import { useMe } from '@/features/session/context';
 import { getText } from '@/lib/i18n';
 
 import { ConfirmFooter } from './ConfirmFooter';
@@ -36,6 +37,7 @@ export function HoursScreen() {
 }
 
 function OwnDays({ timesheet: { hours, days }, today }: { timesheet: Timesheet; today: string }) {
+  const { member } = useMe();
   const hasStarted = hours.startDate <= today;
   const addAction = {
     icon: 'add',
@@ -49,6 +51,7 @@ function OwnDays({ timesheet: { hours, days }, today }: { timesheet: Timesheet; 
       {hours.isClosed && <Notice icon="lock-closed" message={getText('hours.confirm.closed')} />}
       <DayList
         days={days}
+        joinedAt={member.createdAt}
         onAddShift={(date) => openCorrectionForm({ date })}
         emptyState={
           <EmptyState

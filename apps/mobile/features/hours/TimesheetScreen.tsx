@@ -61,6 +61,7 @@ export function TimesheetScreen() {
             {hours.isClosed && <Notice icon="lock-closed" message={getText('hours.confirm.closed')} />}
             <DayList
               days={days}
+              joinedAt={member?.createdAt}
               onAddShift={addEntry}
               emptyState={
                 <EmptyState

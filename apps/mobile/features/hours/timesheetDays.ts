@@ -41,14 +41,17 @@ export function buildTimesheetDays(
   });
 }
 
-/** Returns the days that have something to show, newest first. That includes a past shift without an entry. */
-export function selectListedDays(days: TimesheetDay[], today: string): TimesheetDay[] {
+/**
+ * Returns the days that have something to show, newest first. That includes a past shift without an entry, but not
+ * before `joinDate`, because a weekly schedule also matches the dates before the member joined.
+ */
+export function selectListedDays(days: TimesheetDay[], joinDate: string, today: string): TimesheetDay[] {
   return days
     .filter(
       (day) =>
         day.entries.length + day.missingShifts.length > 0 ||
         (day.timeOffType !== undefined && day.date <= today) ||
-        (day.scheduledMinutes > 0 && day.date < today),
+        (day.scheduledMinutes > 0 && joinDate <= day.date && day.date < today),
     )
     .reverse();
 }
