@@ -33,12 +33,15 @@ type memberImporter struct {
 	newMemberIDs []uuid.UUID
 }
 
-// listColumns does not require the name column, because first and last name columns can replace it.
 func (*memberImporter) listColumns() []tableColumn {
+	firstNameHeaders := []string{"firstname", "givenname", "nombres"}
 	return []tableColumn{
 		{Name: api.ImportColumnEmail, Headers: []string{"email", "emailaddress", "workemail", "mail", "correo", "correoelectronico"}, IsRequired: true},
-		{Name: api.ImportColumnName, Headers: []string{"name", "fullname", "displayname", "employeename", "nombrecompleto", "nombre"}},
-		{Name: api.ImportColumnFirstName, Headers: []string{"firstname", "givenname", "nombres"}},
+		{
+			Name: api.ImportColumnName, Headers: []string{"name", "fullname", "displayname", "employeename", "nombrecompleto", "nombre"},
+			IsRequired: true, SubstituteHeaders: firstNameHeaders,
+		},
+		{Name: api.ImportColumnFirstName, Headers: firstNameHeaders},
 		{Name: api.ImportColumnLastName, Headers: []string{"lastname", "surname", "familyname", "apellidos", "apellido"}},
 		{Name: api.ImportColumnRole, Headers: []string{"role", "rol"}},
 		{Name: api.ImportColumnPayrollID, Headers: []string{"payrollid", "payrollnumber", "employeeid", "employeenumber", "iddenomina"}},

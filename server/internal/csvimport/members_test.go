@@ -2,6 +2,7 @@ package csvimport_test
 
 import (
 	"fmt"
+	"net/http"
 	"strings"
 	"testing"
 
@@ -105,6 +106,13 @@ func TestImportMembersJoinsSplitNames(t *testing.T) {
 		maya := findMember(t, server, "maya@example.com")
 		require.Equal(t, []string{"Maya Chen", "Maya", "Chen"}, []string{maya.DisplayName, maya.FirstName, maya.LastName}, header)
 	}
+}
+
+func TestImportMembersWithoutAnyNameColumnIsRefused(t *testing.T) {
+	t.Parallel()
+	response := uploadFile(t, servertest.New(t).CreateManager(), "/imports/members", "email,role\nmaya@example.com,staff")
+
+	servertest.RequireProblem(t, response, http.StatusBadRequest, "missing_column")
 }
 
 func TestImportMembersLeavesARemovedMemberRemoved(t *testing.T) {

@@ -23,6 +23,8 @@ type Column[Name comparable] struct {
 	// Headers are the accepted spellings, in the form that FoldText returns. When a file has several, the earliest here wins.
 	Headers    []string
 	IsRequired bool
+	// SubstituteHeaders spell another column whose presence makes this one optional.
+	SubstituteHeaders []string
 }
 
 type headerRow[Name comparable] struct {
@@ -73,7 +75,7 @@ func matchHeader[Name comparable](cells []string, columns []Column[Name]) header
 	for _, column := range columns {
 		index := findTitleIndex(titles, column.Headers)
 		if index < 0 {
-			if column.IsRequired {
+			if column.IsRequired && findTitleIndex(titles, column.SubstituteHeaders) < 0 {
 				header.missing = append(header.missing, column.Name)
 			}
 			continue
