@@ -29,7 +29,7 @@ test('registers no region and records nothing on a day of approved time off', as
 test('refuses a radius of 600 m, and offers an approved site of 200 m on Today', async ({ phone, secondPhone }) => {
   await phone.signIn('maya', '/requests');
   await phone.pressButton('New site');
-  await phone.pressButton('Use my location');
+  await phone.getField('Coordinates').fill('40.68, -74.02');
   await phone.getField('Name').fill('Harbor Warehouse');
   await phone.getField('Radius').fill('600');
   await phone.pressButton('Send request');

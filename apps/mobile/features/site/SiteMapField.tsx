@@ -42,7 +42,12 @@ export function SiteMapField({ form, siteId }: SiteFormProps) {
       />
       <View className="pointer-events-none absolute inset-x-4 top-3 items-center">
         <View className={`rounded-card px-3 py-1.5 ${isPinMissing ? 'bg-dangerFill' : 'bg-card'}`}>
-          <Text variant="label" color={isPinMissing ? 'danger' : 'text'} className="text-center">
+          <Text
+            variant="label"
+            maxFontSizeMultiplier={1.3}
+            color={isPinMissing ? 'danger' : 'text'}
+            className="text-center"
+          >
             {getText(center ? 'siteForm.map.movePin' : 'siteForm.map.dropPin')}
           </Text>
         </View>
