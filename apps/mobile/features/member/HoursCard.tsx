@@ -34,7 +34,9 @@ export function HoursCard({ overview: { member, periods } }: { overview: MemberO
           key={period.startDate}
           title={formatDateRange(period.startDate, period.endDate)}
           subtitle={formatDuration(period.totalMinutes)}
+          leading={<IconTile name="bar-chart-outline" tone="neutral" />}
           trailing={<Badge {...selectBadge(period, today)} />}
+          hasChevron={false}
           onPress={() => router.push(`/members/${member.id}/timesheet?range=period&date=${period.startDate}`)}
         />
       ))}

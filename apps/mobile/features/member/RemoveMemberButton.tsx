@@ -5,7 +5,7 @@ import { confirmAction } from '@/components/ui/confirmDialog';
 import { showSnackbar } from '@/components/ui/snackbar';
 import { Text } from '@/components/ui/Text';
 import { useMe } from '@/features/session/context';
-import { getErrorMessage } from '@/lib/api/errorMessage';
+import { getErrorMessage, isApiError } from '@/lib/api/errorMessage';
 import { getText } from '@/lib/i18n';
 import { useFormatter } from '@/lib/time/context';
 
@@ -49,6 +49,7 @@ export function RemoveMemberButton({ member }: { member: Member }) {
       await (action === 'revoke' ? revokeInvitation : removeMember).mutateAsync();
       showSnackbar(getText(`members.removal.${action}.done`));
     } catch (error) {
+      if (!isApiError(error)) throw error;
       showSnackbar(getErrorMessage(error, ACCESS_ERROR_TEXTS));
     }
   }

@@ -52,14 +52,15 @@ function selectBadge(shift: Shift, now: number, today: string): BadgeProps | und
 function ShiftRow({ shift, now }: { shift: Shift; now: number }) {
   const formatter = useFormatter();
   const range = formatter.formatTimeRange(shift.start, shift.end);
+  const duration = formatDuration(countMinutes(shift.start, shift.end));
   const badge = selectBadge(shift, now, formatter.getDate(now));
   return (
     <Row
       title={formatter.getDate(shift.end) === shift.workDate ? range : getText('schedule.overnightRange', { range })}
       titleColor={shift.isTimeOff ? 'secondary' : undefined}
-      subtitle={[shift.siteName, formatDuration(countMinutes(shift.start, shift.end))].filter(Boolean).join(' · ')}
+      subtitle={shift.siteName}
       leading={<DateTile date={shift.workDate} isMuted={shift.isTimeOff} />}
-      trailing={badge && <Badge {...badge} />}
+      trailing={badge ? <Badge {...badge} /> : <Text variant="secondary">{duration}</Text>}
     />
   );
 }

@@ -1,7 +1,9 @@
 import type { Member, ScheduleDay } from '@arrivo/api-client';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { View } from 'react-native';
 
+import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { DetailScreen } from '@/components/ui/DetailScreen';
@@ -115,7 +117,7 @@ export function ScheduleScreen() {
   return (
     <DetailScreen
       accent="manager"
-      title={member ? getText('schedule.titleWithName', { name: member.displayName }) : getText('schedule.title')}
+      title={getText('schedule.title')}
       onRefresh={query.refetch}
       footerNote={zoneNote}
       footer={
@@ -124,6 +126,14 @@ export function ScheduleScreen() {
         )
       }
     >
+      {member && (
+        <View className="flex-row items-center gap-2.5 px-1">
+          <Avatar name={member.displayName} size={32} />
+          <Text weight="semibold" className="flex-1">
+            {member.displayName}
+          </Text>
+        </View>
+      )}
       {overview?.hasSchedule && !overview.hasSite && <Notice tone="warning" message={getText('schedule.noSite')} />}
       <QueryView query={query} skeleton={<CardsSkeleton />}>
         {(days) => (

@@ -37,12 +37,12 @@ export function WeeklyShiftSheet({ memberId, shift, onDismiss }: WeeklyShiftShee
       onDismiss={onDismiss}
     >
       <Field label={getText('schedule.fields.days')} error={isValid ? undefined : getText('schedule.errors.noWeekday')}>
-        <View className="flex-row flex-wrap gap-2">
+        <View className="flex-row flex-wrap justify-between gap-0.5">
           {listWeekdays(weekStartDay).map((weekday) => (
             <Chip
               key={weekday}
               role="checkbox"
-              label={formatWeekday(weekday, 'weekdayShort')}
+              label={formatWeekday(weekday, 'weekdayNarrow')}
               accessibilityLabel={formatWeekday(weekday)}
               isSelected={weekdays.includes(weekday)}
               onPress={() => setWeekdays(toggleValue(weekdays, weekday))}

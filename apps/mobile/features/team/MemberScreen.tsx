@@ -1,7 +1,7 @@
 import type { MemberOverview } from '@arrivo/api-client';
 import { useQueryClient } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useState } from 'react';
 
 import { ListCard } from '@/components/ui/Card';
 import { DetailScreen } from '@/components/ui/DetailScreen';
@@ -64,6 +64,10 @@ export function MemberScreen() {
   const queryClient = useQueryClient();
   const [isRenaming, setIsRenaming] = useState(false);
   const member = query.data?.member;
+
+  // An edit in the timesheet changes the period totals without invalidating `members`.
+  const { refetch } = query;
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   return (
     <DetailScreen

@@ -46,13 +46,17 @@ export function SiteScreen() {
   const site = useSite(id);
   const membersQuery = useMembers({ siteId: id });
   const queryClient = useQueryClient();
+  const memberList = createMemberList(
+    membersQuery,
+    (member) => site && <AssignedMemberRow site={site} member={member} />,
+  );
 
   return (
     <DetailScreen
       accent="manager"
       title={getText('sites.detail.title')}
       actions={site && <SiteActions site={site} />}
-      list={createMemberList(membersQuery, (member) => site && <AssignedMemberRow site={site} member={member} />)}
+      list={site ? memberList : { ...memberList, items: [] }}
       onRefresh={() => invalidateResources(queryClient, ['sites', 'members'])}
       footer={site && <SiteFooter site={site} />}
     >

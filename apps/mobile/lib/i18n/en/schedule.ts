@@ -1,6 +1,5 @@
 export const schedule = {
   title: 'Schedule',
-  titleWithName: 'Schedule for %{name}',
   saved: 'Schedule saved',
   everyDay: 'Every day',
   anySite: 'Any of their sites',

@@ -2,7 +2,6 @@ import type { schedule as english } from '../en/schedule';
 
 export const schedule: typeof english = {
   title: 'Horario',
-  titleWithName: 'Horario de %{name}',
   saved: 'Horario guardado',
   everyDay: 'Todos los días',
   anySite: 'Cualquiera de sus sitios',
