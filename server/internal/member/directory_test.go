@@ -115,6 +115,23 @@ func TestNeedsSetupListsMembersWithoutAnActiveSiteOrASchedule(t *testing.T) {
 	archivedOnly.CreateScheduleDay(time.Monday, "08:00", "16:00", nil)
 
 	require.Equal(t, []string{"Archived Site", "No Schedule"}, listNames(t, manager, "filter=needsSetup"))
+	require.Equal(t, 2, listPage(t, manager, "").Counts.NeedsSetup)
+}
+
+func TestOnlyAnUpcomingDatedShiftCountsAsASchedule(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	manager, staff := server.CreateManager(), createNamedStaff(server, "Past Shift")
+	server.CreateSite("Depot", manager, staff)
+	newShift := func(date string) api.ScheduleDay {
+		return api.ScheduleDay{Date: new(calendar.MustParseDate(date)), Start: new("08:00"), End: new("16:00")}
+	}
+	dayOff := api.ScheduleDay{Date: new(calendar.MustParseDate("2027-02-05"))}
+	manager.Put("/members/"+manager.ID.String()+"/schedule", api.Schedule{Days: []api.ScheduleDay{newShift("2027-02-01")}})
+	manager.Put("/members/"+staff.ID.String()+"/schedule", api.Schedule{Days: []api.ScheduleDay{newShift("2027-01-31"), dayOff}})
+
+	require.Equal(t, []string{"Past Shift"}, listNames(t, manager, "filter=needsSetup"))
+	require.Equal(t, 1, listPage(t, manager, "").Counts.NeedsSetup)
 }
 
 func TestOverviewReportsThePendingInvitation(t *testing.T) {

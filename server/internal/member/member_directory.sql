@@ -22,12 +22,20 @@ ORDER BY fold_text(members.display_name), members.id
 LIMIT @row_limit::integer;
 
 -- name: CountMembersByFilter :one
+-- `ready` is has_active_site and has_upcoming_shift as one set, which avoids two function calls per member.
+WITH ready AS (
+    SELECT member_sites.member_id FROM member_sites JOIN sites ON sites.id = member_sites.site_id
+    WHERE sites.org_id = @org_id AND sites.status = 'active'
+    INTERSECT
+    SELECT schedule_days.member_id FROM schedule_days
+    WHERE schedule_days.org_id = @org_id AND (date IS NULL OR date >= @today::date) AND start_minute IS NOT NULL
+)
 SELECT count(*) FILTER (WHERE status <> 'removed')::integer AS current,
     count(*) FILTER (WHERE status = 'invited')::integer AS invited,
-    count(*) FILTER (WHERE status <> 'removed' AND NOT (has_active_site(id) AND has_upcoming_shift(id, @today::date)))::integer AS needs_setup,
+    count(*) FILTER (WHERE status <> 'removed' AND id NOT IN (SELECT member_id FROM ready))::integer AS needs_setup,
     count(*) FILTER (WHERE status = 'removed')::integer AS removed
 FROM members
-WHERE org_id = @org_id;
+WHERE members.org_id = @org_id;
 
 -- name: GetMemberSetupState :one
 SELECT has_active_site(members.id) AS has_site,
