@@ -59,8 +59,8 @@ test('a correction between two payrolls is paid once, with the second', async ({
   });
   await phone.pressButton(/Maya Chen.*Correction/);
   await phone.pressButton(/^Approve/);
-  await phone.selectTab('Team');
-  await phone.pressButton('Later pay period');
+  await expect(phone.getText('All caught up')).toBeVisible();
+  await phone.install(PAYROLL_URL);
   await expect(phone.getText(/^\+1 h 00 min regular\s\+2 h 00 min overtime$/)).toBeVisible();
 
   expect(await closeAndExport(phone, 'Gusto')).toContain('Chen,Maya,,0042,9.00,2.00,0.00');

@@ -131,7 +131,7 @@ func TestExportCheckReportsMemberDefects(t *testing.T) {
 			f.Exec(`UPDATE members SET ` + testCase.update)
 
 			expected := []api.PayrollMemberDefect{{MemberID: f.staff.ID, DisplayName: "Maya Chen", Codes: []api.PayrollMemberDefectCode{code}}}
-			require.Equal(t, expected, f.checkExport(firstPeriod, testCase.format).Members)
+			require.Equal(t, expected, f.checkFirstPeriodExport(testCase.format).Members)
 		})
 	}
 }
@@ -142,8 +142,8 @@ func TestExportCheckRequiresOnlyTheEarningCodesInUse(t *testing.T) {
 	f.Exec(`UPDATE organizations SET regular_earning_code = '', overtime_earning_code = '', double_time_earning_code = ''`)
 	f.staff.CreateDailyEntries(firstPeriod, 8)
 
-	require.Equal(t, []api.PayrollSettingDefect{api.PayrollSettingDefectRegularEarningCodeMissing}, f.checkExport(firstPeriod, "paychex").Settings)
-	require.Empty(t, f.checkExport(firstPeriod, "adp").Settings)
+	require.Equal(t, []api.PayrollSettingDefect{api.PayrollSettingDefectRegularEarningCodeMissing}, f.checkFirstPeriodExport("paychex").Settings)
+	require.Empty(t, f.checkFirstPeriodExport("adp").Settings)
 }
 
 func TestADPRejectsACompanyCodeThatCannotNameItsFile(t *testing.T) {
@@ -151,7 +151,7 @@ func TestADPRejectsACompanyCodeThatCannotNameItsFile(t *testing.T) {
 	f := newFixture(t)
 	f.Exec(`UPDATE organizations SET payroll_company_code = 'A/B'`)
 
-	require.Equal(t, []api.PayrollSettingDefect{api.PayrollSettingDefectCompanyCodeInvalid}, f.checkExport(firstPeriod, "adp").Settings)
+	require.Equal(t, []api.PayrollSettingDefect{api.PayrollSettingDefectCompanyCodeInvalid}, f.checkFirstPeriodExport("adp").Settings)
 }
 
 func TestNegativeFigureIsExportedAsZeroWithARemainder(t *testing.T) {

@@ -101,7 +101,7 @@ func (f fixture) exportRows(periodStart, format string) []map[string]string {
 	return rows
 }
 
-func (f fixture) checkExport(periodStart, format string) api.PayrollExportCheck {
+func (f fixture) checkFirstPeriodExport(format string) api.PayrollExportCheck {
 	f.t.Helper()
-	return servertest.RequireJSON[api.PayrollExportCheck](f.t, f.manager.Get("/payroll/"+periodStart+"/export-check?format="+format))
+	return servertest.RequireJSON[api.PayrollExportCheck](f.t, f.manager.Get("/payroll/"+firstPeriod+"/export-check?format="+format))
 }
