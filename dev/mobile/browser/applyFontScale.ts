@@ -14,8 +14,9 @@ function scaleText(element: HTMLElement, fontScale: number): void {
 /** Stands in for the phone's text size setting, which react-native-web does not have. */
 export function applyFontScale(fontScale: number): void {
   if (fontScale === 1) return;
-  const getDimensions = Dimensions.get.bind(Dimensions);
-  Dimensions.get = (dimension) => Object.assign(getDimensions(dimension), { fontScale });
+  Object.assign(Dimensions.get('window'), { fontScale });
+  // This listener is the first, so the app's listeners see the scale after a resize too.
+  Dimensions.addEventListener('change', ({ window }) => Object.assign(window, { fontScale }));
   new MutationObserver(() => {
     document.querySelectorAll<HTMLElement>('[style*=font-size]').forEach((element) => scaleText(element, fontScale));
   }).observe(document.body, { childList: true, subtree: true });

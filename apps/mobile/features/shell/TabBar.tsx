@@ -81,7 +81,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       className="flex-row border-t border-border bg-card px-1"
       style={{ paddingBottom: insets.bottom }}
     >
-      {state.routes.map(({ key, name }, index) => {
+      {state.routes.map(({ key, name, params }, index) => {
         const tab = TABS[name];
         return (
           tab && (
@@ -91,7 +91,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               count={name === 'approvals' ? pendingApprovalCount : 0}
               isSelected={index === state.index}
               isCrowded={state.routes.length > 5}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.navigate(name, params)}
             />
           )
         );

@@ -20,7 +20,7 @@ export function WeekCard({ today }: { today: string }) {
 
   return (
     <AccentContext value="hours">
-      <Card onPress={() => router.navigate({ pathname: '/hours', params: { range: 'week', date: today } })}>
+      <Card onPress={() => router.navigate('/hours?range=week')}>
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Text weight="semibold">{getText('today.week.title')}</Text>
           <Text weight="semibold" className="shrink">
