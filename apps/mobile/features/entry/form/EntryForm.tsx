@@ -53,6 +53,9 @@ export function EntryForm({ entry, labels, ...props }: EntryFormProps) {
   const { control } = form;
   const leaveForm = useDiscardGuard(form.formState.isDirty);
 
+  // The reason is the last field, so on a small phone its error is below the visible area.
+  const reasonNote = form.formState.errors.reason ? getText('entry.form.reasonMissing') : undefined;
+
   const handleSubmit = form.handleSubmit(async ({ reason }) => {
     try {
       const successMessage = await props.onSubmit({ proposal, reason: reason.trim() });
@@ -68,7 +71,7 @@ export function EntryForm({ entry, labels, ...props }: EntryFormProps) {
     <DetailScreen
       title={props.title}
       accent={props.accent}
-      footerNote={isUnchanged ? getText('entry.form.unchanged') : undefined}
+      footerNote={isUnchanged ? getText('entry.form.unchanged') : reasonNote}
       footer={
         <>
           <FormError control={control} />

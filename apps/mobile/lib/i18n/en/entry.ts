@@ -114,6 +114,7 @@ export const entry = {
     repeatedTime: 'Clocks went back, so %{time} came twice.',
     firstOccurrence: 'The first',
     secondOccurrence: 'The second',
+    reasonMissing: 'Add a reason at the end of the form.',
     unchanged: 'Change a time, a break or the site first.',
     errors: {
       dateRequired: 'Choose the date.',

@@ -116,6 +116,7 @@ export const entry: typeof english = {
     repeatedTime: 'El reloj se atrasó, así que %{time} ocurrió dos veces.',
     firstOccurrence: 'La primera',
     secondOccurrence: 'La segunda',
+    reasonMissing: 'Agrega un motivo al final del formulario.',
     unchanged: 'Primero cambia una hora, un descanso o el sitio.',
     errors: {
       dateRequired: 'Elige la fecha.',
