@@ -177,6 +177,18 @@ describe('an arrival without a usable position', () => {
     expect(device.listShownTitles()).toEqual(['Are you at Riverside Depot?']);
   });
 
+  test('names the scheduled site in the prompt when its event comes second', async () => {
+    const device = await createSignedInDevice({ sites: [DEPOT, OVERLAPPING_YARD] });
+    device.location.updateState({ hasFix: false });
+    await device.deliverEvent('enter', OVERLAPPING_YARD);
+    await device.deliverEvent('enter', DEPOT);
+
+    device.process.kill();
+    await device.advanceMinutes(1);
+
+    expect(device.listShownTitles()).toEqual(['Are you at Riverside Depot?']);
+  });
+
   test('clocks in at the arrival time, without coordinates, when the offer is tapped', async () => {
     const device = await createOfferedDevice();
 

@@ -12,7 +12,7 @@ export interface PlannedNotification {
   id: string;
   deliverAt?: number;
   categoryId?: (typeof CATEGORY_IDS)[number];
-  data: { subject: NotificationSubject; id: string };
+  data: { subject: NotificationSubject; id: string; siteId?: string };
   /** Called only to schedule, since a plan is made at every wake and formatting is slow. */
   createText(formatter: Formatter): Pick<LocalNotification, 'title' | 'body'>;
 }
@@ -24,7 +24,7 @@ export const SIGNED_OUT_NOTIFICATION: PlannedNotification = {
 };
 
 export function getFingerprint({ deliverAt, data }: PlannedNotification): string {
-  return `${data.subject} ${data.id} ${deliverAt ?? 'now'}`;
+  return [...Object.values(data), deliverAt].join(' ');
 }
 
 export function listCategories(): NotificationCategory[] {

@@ -86,7 +86,7 @@ function planArrivalOffer(state: ClockState): PlannedNotification | undefined {
     id: 'arrivalOffer',
     deliverAt: state.arrivalOffer?.notifyAt ?? arrival.at + ARRIVAL_PROMPT_DELAY_MS,
     categoryId: 'clockIn',
-    data: { subject: 'offer', id: getArrivalOfferId(arrival.at) },
+    data: { subject: 'offer', id: getArrivalOfferId(arrival.at), siteId: arrival.siteId },
     createText: ({ formatTime }) => ({
       title: getText('clock.arrivalOffer.title', { site: getSiteName(state, arrival.siteId) }),
       body: getText('clock.arrivalOffer.body', { time: formatTime(arrival.at) }),

@@ -132,8 +132,8 @@ export function createClockRuntime({ adapters, api, session, onEntriesChanged }:
   /** Keeps an open app current when a window opens or closes. Nothing relies on this timer in the background. */
   function scheduleDeadlineWake(): void {
     cancelDeadlineTimer?.();
-    const deadline = findNextDeadline(store.getState(), clock.now());
-    if (deadline === undefined || !appState.isForeground()) return;
+    const deadline = appState.isForeground() ? findNextDeadline(store.getState(), clock.now()) : undefined;
+    if (deadline === undefined) return;
     const wake = () => void handleWake({ type: 'woke' }).catch(crashReporter.recordError);
     cancelDeadlineTimer = clock.setTimer(wake, deadline - clock.now());
   }
