@@ -23,13 +23,13 @@ export class Recorder implements LocationObserver {
   /** Each punch as the server first received it, in order, with its result. */
   readonly receivedPunches = new Map<string, { punch: Punch; result?: PunchResult }>();
   readonly positionReads: RecordedRead[] = [];
-  /** When the OS started or resumed the process. */
+  /** When the OS started or resumed the process, or fired a timer of the open app. */
   readonly wakes: { at: number }[] = [];
   readonly regionEvents: (RegionEvent & { at: number })[] = [];
   readonly shownNotifications: (LocalNotification & { at: number })[] = [];
   /** When the member used a control that can punch or a notification. `isBreak` marks the break buttons. */
   readonly taps: { at: number; isBreak: boolean }[] = [];
-  /** While these last, the app shows its sign-in screen. */
+  /** From each sign-out until the next session has fetched its schedule and scheduled its first notification. */
   readonly signedOutSpans: Interval[] = [];
   readonly errors: unknown[] = [];
 
@@ -46,9 +46,10 @@ export class Recorder implements LocationObserver {
   onStateSaved(text: string): void {
     const wasSignedIn = this.storedState.isSignedIn;
     this.storedState = JSON.parse(text);
+    const { isSignedIn, notificationFingerprints } = this.storedState;
     const [now, lastSpan] = [this.world.timeline.now(), this.signedOutSpans.at(-1)];
-    if (wasSignedIn && !this.storedState.isSignedIn) this.signedOutSpans.push({ start: now, end: Infinity });
-    if (!wasSignedIn && this.storedState.isSignedIn && lastSpan) lastSpan.end = now;
+    if (wasSignedIn && !isSignedIn) this.signedOutSpans.push({ start: now, end: Infinity });
+    if (lastSpan?.end === Infinity && Object.values(notificationFingerprints).some(Boolean)) lastSpan.end = now;
     for (const punch of this.storedState.queue) {
       if (this.savedPunches.has(punch.deviceEventId)) continue;
       this.savedPunches.set(punch.deviceEventId, punch);

@@ -97,6 +97,7 @@ export class SimulatedOs {
 
   private setTimer = (callback: () => void, delayMs: number): (() => void) => {
     const cancelAction = this.world.timeline.scheduleAfter(delayMs, () => {
+      if (this.appState.isForeground()) this.processWoke.emit();
       if (this.isRunning()) callback();
       else this.frozenCallbacks.add(callback);
     });

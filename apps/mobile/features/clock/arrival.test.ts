@@ -2,6 +2,7 @@ import { offsetPoint } from '@/lib/geo';
 import { HOUR_MS, toRfc3339 } from '@/lib/time/units';
 
 import { HOME } from '../../../../dev/mobile/standins/FakeLocationAdapter';
+import { ProblemResponse } from '../../../../dev/mobile/standins/server/InMemoryServer';
 import { createTestWindow } from '../../../../dev/mobile/standins/server/punchRoutes';
 import { DEPOT, YARD } from '../../../../dev/mobile/standins/server/records';
 import {
@@ -102,6 +103,15 @@ describe('an arrival in a window', () => {
     expect(device.records.punches).toEqual([]);
     expect(device.listRegionIds()).toEqual([]);
     expect(device.standIns.notifications.state.notifications).toEqual([]);
+  });
+
+  test('reads no position of a member who was removed since the last sync', async () => {
+    const device = await createSignedInDevice();
+    device.server.failure = new ProblemResponse(401, 'unauthenticated');
+
+    await device.moveTo(DEPOT);
+
+    expect(device.location.positionReadCount).toBe(0);
   });
 
   test('waits 2 seconds for a server that does not answer', async () => {
@@ -206,6 +216,16 @@ describe('an arrival without a usable position', () => {
     await device.tapNotification(/not clocked in/);
 
     expect(device.describeServerEntries()).toEqual(['depot 07:58-open']);
+  });
+
+  test('keeps the time before a much later manual clock-in as a missing shift', async () => {
+    const device = await createOfferedDevice();
+
+    await device.setTime('10:00');
+    await device.act((clock) => clock.clockIn());
+
+    const [start, end] = [resolveTestTime('07:58'), resolveTestTime('10:00')];
+    expect(device.listOffers()).toMatchObject([{ kind: 'missingShift', start, end }]);
   });
 
   test('reads no further position at later wakes', async () => {

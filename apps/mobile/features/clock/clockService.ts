@@ -44,6 +44,13 @@ export function createClockService(dependencies: ClockDependencies) {
     return runtime.store.getState().queue.length === 0;
   }
 
+  /** Reads storage again after the load status `failed`, and starts the sync that the launch could not. */
+  async function retryLoad(): Promise<void> {
+    const { recordError } = adapters.crashReporter;
+    await dispatch({ type: 'woke' }).catch(recordError);
+    syncNow().catch(recordError);
+  }
+
   /** Reads the permissions again and applies them. Call it after a permission prompt. */
   async function refreshPermissions(): Promise<void> {
     await runtime.monitoring.readPermissions();
@@ -85,8 +92,7 @@ export function createClockService(dependencies: ClockDependencies) {
     clearPendingRoute: () => dispatch({ type: 'pendingRouteConsumed' }),
     /** Deletes the punches that a sign-out kept. It does nothing while a member is signed in. */
     discardUnsentPunches: () => dispatch({ type: 'unsentPunchesDiscarded' }),
-    /** Reads storage again after the load status `failed`. */
-    retryLoad: () => dispatch({ type: 'woke' }).catch(adapters.crashReporter.recordError),
+    retryLoad,
     syncNow,
     refreshPermissions,
     readPositionForSiteForm,

@@ -102,12 +102,15 @@ function offerArrival(state: ClockState, notifyAt: number): ClockState {
   return { ...state, arrivalCheck: undefined, arrivalOffer: { siteId, at, notifyAt, expiresAt } };
 }
 
-/** Replaces the offer with a missing-shift correction. `end` is undefined when the phone did not see the visit end. */
-function endArrivalOffer(state: ClockState, end: number | undefined): ClockState {
+/**
+ * Replaces the offer with a missing-shift correction, unless that would be shorter than `minMinutes`.
+ * `end` is undefined when the phone did not see the visit end.
+ */
+export function endArrivalOffer(state: ClockState, end: number | undefined, minMinutes = 1): ClockState {
   if (!state.arrivalOffer) return state;
   const { siteId, at: start } = state.arrivalOffer;
   const withoutOffer = { ...state, arrivalOffer: undefined };
-  if (end !== undefined && countMinutes(start, end) < 1) return withoutOffer;
+  if (end !== undefined && countMinutes(start, end) < minMinutes) return withoutOffer;
   return addCorrectionOffer(withoutOffer, { id: getArrivalOfferId(start), kind: 'missingShift', siteId, start, end });
 }
 

@@ -4,10 +4,14 @@ import type { Position } from '@/lib/adapters';
 import { findOpenBreak, reopenEntry } from '../projection/localEntry';
 import type { ClockState } from '../state/clockState';
 import { findActiveShift, findSite, suggestSite } from '../state/shiftQueries';
+import { endArrivalOffer } from './arrival';
 import type { DecisionContext } from './events';
 import { logPositionRead, logUnusedPosition } from './positionLog';
 import { cancelPendingExit, queueClockIn, queueEntryPunch, startPendingExit } from './punches';
 import { suppressClockIn } from './suppression';
+
+/** A member who clocks in past an arrival offer is offered the time in between, if it is at least this long. */
+const MIN_SKIPPED_MINUTES = 5;
 
 interface ClockInRequest {
   siteId?: string;
@@ -45,7 +49,8 @@ export function punchBreak(state: ClockState, kind: 'breakStart' | 'breakEnd', c
 
 function openEntry(state: ClockState, { siteId, position }: ClockInRequest, { now, createUuid }: DecisionContext) {
   const deviceEventId = createUuid();
-  const opened = queueClockIn(state, { deviceEventId, trigger: 'manual', at: now, siteId, position });
+  const withoutOffer = endArrivalOffer(state, now, MIN_SKIPPED_MINUTES);
+  const opened = queueClockIn(withoutOffer, { deviceEventId, trigger: 'manual', at: now, siteId, position });
   if (!position) return opened;
   const siteName = findSite(state, siteId)?.name;
   return logPositionRead(opened, { at: now, reason: 'manualClockIn', siteName, punchId: deviceEventId });

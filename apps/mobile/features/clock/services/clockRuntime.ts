@@ -91,8 +91,9 @@ export function createClockRuntime({ adapters, api, session, onEntriesChanged }:
 
   const checkArrival = coalesceRuns(async (): Promise<ClockEffect[]> => {
     if (!store.getState().arrivalCheck) return [];
-    // Time off may have been approved since the last sync, and then no position may be read.
-    await withTimeout(clock, punchSync.refreshSchedule(SCHEDULE_REFRESH_TIMEOUT_MS), SCHEDULE_REFRESH_TIMEOUT_MS);
+    // Time off may have been approved or the member removed since the last sync, and then no position may be read.
+    const refresh = punchSync.refreshSchedule(SCHEDULE_REFRESH_TIMEOUT_MS);
+    if ((await withTimeout(clock, refresh, SCHEDULE_REFRESH_TIMEOUT_MS)) === 'signedOut') return [];
     const { arrivalCheck } = (await store.commit({ type: 'arrivalReadStarted' })).state;
     const finished =
       arrivalCheck &&
@@ -107,6 +108,7 @@ export function createClockRuntime({ adapters, api, session, onEntriesChanged }:
 
   async function readArrivalPosition() {
     const cached = await readCachedPosition(adapters);
+    if (!store.getState().arrivalCheck) return undefined;
     if (cached && findConfirmedSite(store.getState(), cached, clock.now())) return cached;
     return readCurrentPosition(adapters, ARRIVAL_POSITION_TIMEOUT_MS);
   }

@@ -55,7 +55,10 @@ export function createPunchSync({
     if (getSignedInMemberId() !== memberId || (!isRefreshRequested && !isStale)) return;
 
     isRefreshRequested = false;
-    const shiftState = await api.get('/me/shift-state');
+    const shiftState = await api.get('/me/shift-state').catch((error: unknown) => {
+      isRefreshRequested = true;
+      throw error;
+    });
     const previousEntries = JSON.stringify(store.getState().entries);
     const { state } = await store.commit({ type: 'shiftStateReceived', memberId, shiftState });
     if (JSON.stringify(state.entries) !== previousEntries) onEntriesChanged();
@@ -103,11 +106,17 @@ export function createPunchSync({
   }
 
   /** Fetches the sites and windows without waiting for the queue. A failed request changes nothing. */
-  async function refreshSchedule(timeoutMs: number): Promise<void> {
+  async function refreshSchedule(timeoutMs: number): Promise<'refreshed' | 'failed' | 'signedOut'> {
     const memberId = getSignedInMemberId();
-    if (memberId === undefined) return;
-    const shiftState = await api.get('/me/shift-state', { timeoutMs }).catch(() => undefined);
-    if (shiftState) await store.commit({ type: 'scheduleReceived', memberId, shiftState });
+    if (memberId === undefined) return 'signedOut';
+    try {
+      const shiftState = await api.get('/me/shift-state', { timeoutMs });
+      await store.commit({ type: 'scheduleReceived', memberId, shiftState });
+      return 'refreshed';
+    } catch (error) {
+      if (!(error instanceof ApiError)) crashReporter.recordError(error);
+      return error instanceof ApiError && error.code === 'unauthenticated' ? 'signedOut' : 'failed';
+    }
   }
 
   return { sync, refreshSchedule };
