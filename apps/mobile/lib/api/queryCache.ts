@@ -1,6 +1,6 @@
 import { ApiError, type Resource } from '@arrivo/api-client';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import { removeOldestQuery, type PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 
 import type { StorageAdapter } from '../adapters';
@@ -63,5 +63,8 @@ function shouldRetryQuery(failureCount: number, error: Error): boolean {
 
 /** Marks the resources stale, and resolves when their visible queries have been fetched again. */
 export async function invalidateResources(client: QueryClient, resources: readonly Resource[]): Promise<void> {
-  await Promise.all(resources.map((resource) => client.invalidateQueries({ queryKey: [resource] })));
+  const predicate = ({ queryKey }: Query) => resources.some((resource) => resource === queryKey[0]);
+  // invalidateQueries does not restart a query's first fetch, whose answer may predate the change.
+  await client.cancelQueries({ predicate: (query) => predicate(query) && query.state.data === undefined });
+  await client.invalidateQueries({ predicate });
 }
