@@ -71,6 +71,15 @@ describe('a manual clock-in', () => {
     expect(device.getShift().openEntry?.siteId).toBe(YARD.id);
   });
 
+  test('picks the site of the next shift on a day off without a position', async () => {
+    const device = await createSignedInDevice({ windows: [createTestWindow(TUESDAY, '08:00', '16:00', YARD.id)] });
+    device.location.updateState({ hasFix: false });
+
+    await device.act((clock) => clock.clockIn());
+
+    expect(device.getShift().openEntry?.siteId).toBe(YARD.id);
+  });
+
   test('has no site when none is assigned', async () => {
     const device = await createSignedInDevice({ sites: [] });
 

@@ -11,7 +11,12 @@ import { getUndoDeadline } from './projection/applyPunches';
 import { EXIT_GRACE_MS, findOpenBreak, sortEntries } from './projection/localEntry';
 import { presentEntries } from './projection/presentEntries';
 import type { ClockState, StoredPositionRead } from './state/clockState';
-import { findOfferPrefill, getFailedPunchPrefill, type CorrectionPrefill } from './state/correctionPrefill';
+import {
+  findOfferPrefill,
+  getFailedPunchPrefill,
+  listFailuresOfEntry,
+  type CorrectionPrefill,
+} from './state/correctionPrefill';
 import { listPeriods } from './state/monitoringPlan';
 import { findActiveShift, findSite, listProjectedEntries, suggestSite } from './state/shiftQueries';
 
@@ -102,8 +107,12 @@ export interface FailedPunch {
   correction: CorrectionPrefill;
 }
 
+/** Returns the first failed punch of each entry. It stands for the others, which share its prefill and its dismissal. */
 export function selectFailedPunches(state: ClockState): FailedPunch[] {
-  return state.failedPunches.map((failure) => {
+  const firstFailures = state.failedPunches.filter(
+    (failure) => listFailuresOfEntry(state, failure.punch)[0] === failure,
+  );
+  return firstFailures.map((failure) => {
     const { deviceEventId: id, kind, at, siteName } = failure.punch;
     const { status, code } = failure;
     return { id, kind, at, siteName, status, code, correction: getFailedPunchPrefill(state, failure) };

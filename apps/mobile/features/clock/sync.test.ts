@@ -165,11 +165,11 @@ describe('a failed punch', () => {
     return device;
   }
 
-  test('prefills a whole shift when its clock-in was rejected', async () => {
+  test('is listed once and prefills a whole shift when its clock-in was rejected', async () => {
     const device = await createDeviceWithRejectedShift();
 
     const [start, end] = [toRfc3339(resolveTestTime('07:55')), toRfc3339(resolveTestTime('16:00'))];
-    expect(device.listFailedPunches()[0]?.correction).toMatchObject({ entryId: undefined, start, end });
+    expect(device.listFailedPunches()).toMatchObject([{ kind: 'in', correction: { entryId: undefined, start, end } }]);
   });
 
   test('raises a notification', async () => {

@@ -62,11 +62,17 @@ export function choosePreferredSite(state: ClockState, sites: Site[], now: numbe
   return sites.find(({ id }) => id === scheduledSiteId) ?? sortByDistance(sites, origin)[0];
 }
 
-/** Returns the site of a manual clock-in that names none. A site at which the phone is comes before any other. */
+/**
+ * Returns the site of a manual clock-in that names none: one at which the phone is, the current shift's, the one nearest
+ * to `position`, the next shift's, or the last clock-in's.
+ */
 export function suggestSite(state: ClockState, now: number, position?: Position): Site | undefined {
   const sites = listActiveSites(state);
   const currentSites = sites.filter(
     (site) => isInsideSite(state, site.id) || (position !== undefined && isPositionAtRegion(position, site)),
   );
-  return choosePreferredSite(state, currentSites.length > 0 ? currentSites : sites, now, position);
+  if (currentSites.length > 0) return choosePreferredSite(state, currentSites, now, position);
+  const isBetweenShiftsWithoutPosition = !position && !findActiveWindow(state.windows, now);
+  const nextWindow = isBetweenShiftsWithoutPosition ? state.windows.find(({ start }) => now < start) : undefined;
+  return sites.find(({ id }) => id === nextWindow?.siteId) ?? choosePreferredSite(state, sites, now, position);
 }
