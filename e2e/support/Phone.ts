@@ -41,6 +41,14 @@ export class Phone {
     if (url !== '/') await this.control('openUrl', url);
   }
 
+  /** Restarts the app on the current route. State that lives only in the screen, such as an open sheet, is lost. */
+  async restartInLanguage(languageTag: string): Promise<void> {
+    await this.page.evaluate((tag) => localStorage.setItem('phone.languageTag', tag), languageTag);
+    await this.page.reload();
+    await this.page.getByRole('heading').first().waitFor();
+    await this.page.waitForLoadState('networkidle');
+  }
+
   /** Calls one of the controls that the dev panel also uses. */
   control<Name extends ControlName>(name: Name, ...args: Parameters<PhoneControls[Name]>) {
     return this.page.evaluate(

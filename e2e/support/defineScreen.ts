@@ -53,6 +53,7 @@ export function defineScreen(name: string, arrange: (fixtures: { phone: Phone; c
   test(name, async ({ phone, company, page }) => {
     phone.fontScale = FONT_SCALE;
     await arrange({ phone, company });
+    if (process.env.LANGUAGE_TAG) await phone.restartInLanguage(process.env.LANGUAGE_TAG);
     await page.mouse.move(0, 0);
 
     for (const { name: variantName, colorScheme, width, height } of SELECTED_VARIANTS) {
@@ -60,7 +61,7 @@ export function defineScreen(name: string, arrange: (fixtures: { phone: Phone; c
       await page.setViewportSize({ width, height });
       // Lets layout, list measurement and Paper's fades finish.
       await page.waitForTimeout(400);
-      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variantName}/${name}.png` });
+      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variantName}/${name}.png`, animations: 'disabled' });
       expect.soft(await listClippedTexts(page), `clipped text in ${variantName}`).toEqual([]);
       if (width === 390) expect.soft(await listSeriousViolations(page), `axe in ${variantName}`).toEqual([]);
     }

@@ -36,7 +36,7 @@ export function createBrowserPhone() {
     device: {
       name: 'Browser preview',
       appVersion: 'dev',
-      languageTags: [...navigator.languages],
+      languageTags: [localStorage.getItem('phone.languageTag') ?? navigator.language],
       timeZone,
       uses24HourClock: localStorage.getItem('phone.uses24HourClock') === 'true' || !hour12,
       createUuid: () => crypto.randomUUID(),
