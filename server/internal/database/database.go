@@ -27,12 +27,16 @@ func OpenPool(ctx context.Context, databaseURL string, maxConnections int32) (*p
 		config.ConnConfig.ConnectTimeout = 5 * time.Second
 	}
 	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
-		// By default pgx scans instants into the host's zone, which would then show in responses.
-		codec := &pgtype.TimestamptzCodec{ScanLocation: time.UTC}
-		connection.TypeMap().RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: codec})
+		registerTypes(connection.TypeMap())
 		return nil
 	}
 	return pgxpool.NewWithConfig(ctx, config)
+}
+
+func registerTypes(typeMap *pgtype.Map) {
+	// By default pgx scans instants into the host's zone, which would then show in responses.
+	typeMap.RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC}})
+	typeMap.RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
 }
 
 // IsConstraintViolation reports whether err is a violation of the named constraint or unique index.
