@@ -1,6 +1,8 @@
 package punch
 
 import (
+	"crypto/sha256"
+	"encoding/binary"
 	"time"
 
 	"github.com/google/uuid"
@@ -78,8 +80,7 @@ func (d *decider) buildEntry(punch *db.PunchEvent) *db.TimeEntry {
 		source = api.EntrySourceAuto
 	}
 	return &db.TimeEntry{
-		// A name-based id keeps the decision deterministic. It is unique because a member's punches are.
-		ID:               uuid.NewSHA1(d.memberID, punch.DeviceEventID[:]),
+		ID:               deriveEntryID(punch),
 		OrgID:            d.orgID,
 		MemberID:         d.memberID,
 		SiteID:           punch.SiteID,
@@ -95,6 +96,16 @@ func (d *decider) buildEntry(punch *db.PunchEvent) *db.TimeEntry {
 		ClockInAccuracyM: punch.AccuracyM,
 		Version:          1,
 	}
+}
+
+// deriveEntryID returns a version 7 UUID with a hash of the punch's key in place of random bits, which keeps the decision
+// deterministic. Ids that are ordered by time make inserts touch few index pages, however long the history is.
+func deriveEntryID(punch *db.PunchEvent) uuid.UUID {
+	const version = 7
+	id := uuid.NewHash(sha256.New(), punch.MemberID, punch.DeviceEventID[:], version)
+	timestamp := binary.BigEndian.AppendUint64(nil, uint64(punch.At.UnixMilli()))
+	copy(id[:6], timestamp[2:])
+	return id
 }
 
 // isSameID reports whether a and b are equal or both nil.

@@ -15,6 +15,7 @@ import (
 
 // snapshot is the stored state that the rules consult. decideBatch updates its entries and punches as it goes.
 type snapshot struct {
+	lastSyncAt          *time.Time
 	location            *time.Location
 	undoWindow          time.Duration
 	maxPaidBreakMinutes int

@@ -11,7 +11,7 @@ import (
 )
 
 // entrySet holds the entries of one member that a batch can consult. It is a small part of the member's history, so every
-// lookup here needs a matching clause in the ListEntriesForPunches query.
+// lookup here needs a matching read in loadRows.
 type entrySet []*db.TimeEntry
 
 // findByID returns nil for a nil id.

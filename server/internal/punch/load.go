@@ -1,8 +1,10 @@
 package punch
 
 import (
+	"bytes"
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -29,20 +31,30 @@ type storedRows struct {
 	approvedTimeOff []db.TimeOffRequest
 }
 
-// loadRows locks the member and reads in the same round trip. Each statement takes its own snapshot, so the reads
-// see whatever the previous holder of the lock committed.
+// loadRows locks the member and reads, for an ordinary punch in one round trip. Each statement takes its own snapshot,
+// so the reads see whatever the previous holder of the lock committed.
 func loadRows(ctx context.Context, tx pgx.Tx, request batch) (*storedRows, error) {
 	rows, bounds := &storedRows{}, newScope(request)
-	dates := bounds.getShiftDates()
+	err := sendBatch(ctx, tx, rows.buildFirstReads(request, bounds))
+	if err == nil {
+		err = sendBatch(ctx, tx, rows.buildFollowUpReads(request, bounds))
+	}
+	if err != nil {
+		return nil, fmt.Errorf("read punch state of member %s: %w", request.memberID, err)
+	}
+	slices.SortFunc(rows.entries, func(a, b entryRow) int { return bytes.Compare(a.ID[:], b.ID[:]) })
+	rows.entries = slices.CompactFunc(rows.entries, func(a, b entryRow) bool { return a.ID == b.ID })
+	return rows, nil
+}
 
-	reads := &pgx.Batch{}
+func (rows *storedRows) buildFirstReads(request batch, bounds scope) *pgx.Batch {
+	reads, dates := &pgx.Batch{}, bounds.getShiftDates()
 	reads.Queue(db.LockPunchingMember, request.memberID).Query(func(result pgx.Rows) (err error) {
 		rows.member, err = pgx.CollectOneRow(result, pgx.RowToStructByPos[db.LockPunchingMemberRow])
 		return err
 	})
 	queueRead(reads, &rows.punches, db.ListPunchesByEventID, bounds.eventIDs, request.memberID)
-	queueRead(reads, &rows.entries, db.ListEntriesForPunches,
-		request.memberID, bounds.minAt, bounds.maxAt, bounds.eventIDs, bounds.undoCount)
+	queueRead(reads, &rows.entries, db.ListEntriesForPunches, request.memberID, bounds.minAt, bounds.maxAt, bounds.undoCount)
 	if len(bounds.siteIDs) > 0 {
 		queueRead(reads, &rows.sites, db.ListSitesOfPunches, request.orgID, bounds.siteIDs)
 	}
@@ -52,24 +64,50 @@ func loadRows(ctx context.Context, tx pgx.Tx, request batch) (*storedRows, error
 	if bounds.hasGeofenceOut {
 		queueRead(reads, &rows.scheduleDays, db.ListMemberScheduleDays, request.memberID, request.orgID, dates.Start, dates.End)
 	}
-	err := tx.SendBatch(ctx, reads).Close()
-
-	// An `in` needs the schedule only near time off, which is rare enough for a second round trip.
-	if err == nil && len(rows.approvedTimeOff) > 0 && !bounds.hasGeofenceOut {
-		rows.scheduleDays, err = db.New(tx).ListMemberScheduleDays(ctx, db.ListMemberScheduleDaysParams{
-			MemberID: request.memberID, OrgID: request.orgID, StartDate: dates.Start, EndDate: dates.End,
-		})
-	}
-	if err != nil {
-		return nil, fmt.Errorf("read punch state of member %s: %w", request.memberID, err)
-	}
-	return rows, nil
+	return reads
 }
 
-// queueRead adds a query to reads. Its columns must be the fields of Row, in order.
+// buildFollowUpReads returns the rare reads that depend on the first: the schedule for an `in` near time off, and the
+// entries of stored punches, which a late retry or a punch with an old target names.
+func (rows *storedRows) buildFollowUpReads(request batch, bounds scope) *pgx.Batch {
+	reads, dates := &pgx.Batch{}, bounds.getShiftDates()
+	if len(rows.approvedTimeOff) > 0 && !bounds.hasGeofenceOut {
+		queueRead(reads, &rows.scheduleDays, db.ListMemberScheduleDays, request.memberID, request.orgID, dates.Start, dates.End)
+	}
+	var missingEntryIDs []uuid.UUID
+	for _, punch := range rows.punches {
+		if punch.TimeEntryID != nil && rows.findEntry(*punch.TimeEntryID) == nil {
+			missingEntryIDs = append(missingEntryIDs, *punch.TimeEntryID)
+		}
+	}
+	if len(missingEntryIDs) > 0 {
+		queueRead(reads, &rows.entries, db.ListEntriesByID, missingEntryIDs)
+	}
+	return reads
+}
+
+// findEntry returns nil when the entry was not read.
+func (rows *storedRows) findEntry(id uuid.UUID) *entryRow {
+	for index := range rows.entries {
+		if rows.entries[index].ID == id {
+			return &rows.entries[index]
+		}
+	}
+	return nil
+}
+
+// sendBatch makes no round trip when statements is empty.
+func sendBatch(ctx context.Context, tx pgx.Tx, statements *pgx.Batch) error {
+	if statements.Len() == 0 {
+		return nil
+	}
+	return tx.SendBatch(ctx, statements).Close()
+}
+
+// queueRead adds to reads a query that appends to destination. Its columns must be the fields of Row, in order.
 func queueRead[Row any](reads *pgx.Batch, destination *[]Row, query string, args ...any) {
 	reads.Queue(query, args...).Query(func(result pgx.Rows) (err error) {
-		*destination, err = pgx.CollectRows(result, pgx.RowToStructByPos[Row])
+		*destination, err = pgx.AppendRows(*destination, result, pgx.RowToStructByPos[Row])
 		return err
 	})
 }
@@ -80,6 +118,7 @@ func newSnapshot(rows *storedRows) (*snapshot, error) {
 		return nil, err
 	}
 	state := &snapshot{
+		lastSyncAt:          rows.member.LastSyncAt,
 		location:            location,
 		undoWindow:          time.Duration(rows.member.UndoWindowMin) * time.Minute,
 		maxPaidBreakMinutes: rows.member.MaxPaidBreakMinutes,

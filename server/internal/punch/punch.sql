@@ -16,32 +16,39 @@ FROM unnest(@device_event_ids::uuid[]) AS event (id),
 SELECT id, name, lat, lng, radius_m FROM sites WHERE org_id = @org_id AND id = ANY(@ids::uuid[]);
 
 -- name: ListEntriesForPunches :many
--- Selects every entry that the rules can consult for punches from min_at to max_at, and little else.
-WITH open_entries AS (
-    SELECT running.id, running.start_at FROM time_entries running
-    WHERE running.member_id = @member_id AND running.state = 'open'
-        AND running.start_at BETWEEN sqlc.arg(min_at)::timestamptz - interval '24 hours' AND sqlc.arg(max_at)::timestamptz
-), needed AS (
-    SELECT open_entries.id FROM open_entries
-    -- The entries of the targets and of the punches that were sent before.
-    UNION SELECT (SELECT punch.time_entry_id FROM punch_events punch WHERE punch.member_id = @member_id AND punch.device_event_id = event.id)
-    FROM unnest(@device_event_ids::uuid[]) AS event (id)
-    -- The closed entries that a new or newly closed entry could overlap.
-    UNION SELECT closed.id FROM time_entries closed
-    WHERE closed.member_id = @member_id AND closed.state = 'closed' AND tstzrange(closed.start_at, closed.end_at) && tstzrange(
-        least(sqlc.arg(min_at)::timestamptz, (SELECT min(open_entries.start_at) FROM open_entries)), sqlc.arg(max_at)::timestamptz, '[]'
-    )
-    -- The latest entry, and one more for each that an undo may void.
-    UNION (
-        SELECT latest.id FROM time_entries latest WHERE latest.member_id = @member_id AND latest.state <> 'voided'
-        ORDER BY latest.start_at DESC, latest.end_at DESC, latest.provisional_until DESC NULLS LAST
-        LIMIT 1 + sqlc.arg(undo_count)::integer
-    )
-)
+-- Selects the entries that the rules can consult for punches from min_at to max_at. An entry may appear twice, because
+-- removing duplicates here would cost more than the three index scans.
 SELECT entry.*,
     (SELECT sites.name FROM sites WHERE sites.id = entry.site_id) AS site_name,
     (SELECT pending.id FROM correction_requests pending WHERE pending.time_entry_id = entry.id AND pending.state = 'pending') AS pending_correction_id
-FROM needed, LATERAL (SELECT * FROM time_entries WHERE time_entries.id = needed.id LIMIT 1) AS entry;
+FROM (
+    SELECT * FROM time_entries running
+    WHERE running.member_id = @member_id AND running.state = 'open'
+        AND running.start_at BETWEEN sqlc.arg(min_at)::timestamptz - interval '24 hours' AND sqlc.arg(max_at)::timestamptz
+    UNION ALL
+    -- The closed entries that a new entry or one of those open entries could overlap. An entry lasts at most 24 hours.
+    SELECT * FROM time_entries closed
+    WHERE closed.member_id = @member_id AND closed.state = 'closed'
+        AND closed.start_at BETWEEN sqlc.arg(min_at)::timestamptz - interval '48 hours' AND sqlc.arg(max_at)::timestamptz
+        AND closed.end_at > least(sqlc.arg(min_at)::timestamptz, (
+            SELECT min(running.start_at) FROM time_entries running
+            WHERE running.member_id = @member_id AND running.state = 'open'
+                AND running.start_at >= sqlc.arg(min_at)::timestamptz - interval '24 hours'
+        ))
+    UNION ALL (
+        -- The latest entry, and one more for each that an undo may void.
+        SELECT * FROM time_entries latest WHERE latest.member_id = @member_id AND latest.state <> 'voided'
+        ORDER BY latest.start_at DESC, latest.end_at DESC, latest.provisional_until DESC NULLS LAST
+        LIMIT 1 + sqlc.arg(undo_count)::integer
+    )
+) AS entry;
+
+-- name: ListEntriesByID :many
+-- Its columns are those of ListEntriesForPunches.
+SELECT entry.*,
+    (SELECT sites.name FROM sites WHERE sites.id = entry.site_id) AS site_name,
+    (SELECT pending.id FROM correction_requests pending WHERE pending.time_entry_id = entry.id AND pending.state = 'pending') AS pending_correction_id
+FROM unnest(@ids::uuid[]) AS requested (id), LATERAL (SELECT * FROM time_entries WHERE time_entries.id = requested.id LIMIT 1) AS entry;
 
 -- name: InsertPunch :exec
 INSERT INTO punch_events (

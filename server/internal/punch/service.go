@@ -3,7 +3,6 @@ package punch
 import (
 	"context"
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -12,7 +11,6 @@ import (
 	"arrivo/internal/app"
 	"arrivo/internal/identity"
 	"arrivo/internal/live"
-	"arrivo/internal/member"
 	"arrivo/internal/problem"
 	"arrivo/internal/timeentry"
 	"arrivo/internal/timesheet"
@@ -51,13 +49,9 @@ func applyBatch(ctx context.Context, tx pgx.Tx, env *app.Environment, request ba
 
 	decided := decideBatch(request, state)
 
-	mayAffectConfirmation, err := storeDecision(ctx, tx, request, state.entries, decided)
+	mayAffectConfirmation, err := storeDecision(ctx, tx, request, state, decided)
 	if err == nil && mayAffectConfirmation {
 		err = timesheet.ClearConfirmations(ctx, tx, env, request.orgID, request.memberID, decided.changedWorkDates, request.now)
-	}
-	// RecordSync would not write again within a minute, so its round trip is saved.
-	if lastSyncAt := rows.member.LastSyncAt; err == nil && (lastSyncAt == nil || request.now.Sub(*lastSyncAt) > time.Minute) {
-		err = member.RecordSync(ctx, tx, request.memberID, request.now)
 	}
 	if err != nil {
 		return api.PunchBatchResult{}, err
@@ -87,8 +81,8 @@ func listAffectedEntries(request batch, rows *storedRows, state *snapshot, decid
 			continue
 		}
 		details := timeentry.Details{TimeEntry: *entry, IsMissingClockOut: state.entries.isMissingClockOut(entry, request.now)}
-		if index := slices.IndexFunc(rows.entries, func(row entryRow) bool { return row.ID == entry.ID }); index >= 0 {
-			details.SiteName, details.PendingCorrectionID = rows.entries[index].SiteName, rows.entries[index].PendingCorrectionID
+		if row := rows.findEntry(entry.ID); row != nil {
+			details.SiteName, details.PendingCorrectionID = row.SiteName, row.PendingCorrectionID
 		} else if entry.SiteID != nil {
 			details.SiteName = new(state.sitesByID[*entry.SiteID].Name)
 		}

@@ -9,13 +9,15 @@ import (
 
 	"arrivo/internal/calendar"
 	"arrivo/internal/db"
+	"arrivo/internal/member"
 	"arrivo/internal/timeentry"
 )
 
-// storeDecision writes decided in one round trip, and sets WorkedMinutes on the entries that it writes.
+// storeDecision writes decided and the time of the sync in one round trip, and sets WorkedMinutes on the entries that it writes.
 // mayAffectConfirmation is false when no confirmed period can hold one of the changed work dates.
-func storeDecision(ctx context.Context, tx pgx.Tx, request batch, entries entrySet, decided decision) (mayAffectConfirmation bool, err error) {
+func storeDecision(ctx context.Context, tx pgx.Tx, request batch, state *snapshot, decided decision) (mayAffectConfirmation bool, err error) {
 	writes := &pgx.Batch{}
+	member.QueueSync(writes, request.memberID, state.lastSyncAt, request.now)
 	for _, punch := range decided.newPunches {
 		writes.Queue(db.InsertPunch,
 			punch.MemberID, punch.DeviceEventID, punch.DeviceID, punch.Kind, punch.At, punch.Trigger, punch.SiteID, punch.TargetEventID,
@@ -28,7 +30,7 @@ func storeDecision(ctx context.Context, tx pgx.Tx, request batch, entries entryS
 		if write.isInsert {
 			timeentry.QueuePunchInsert(writes, write.TimeEntry)
 		} else {
-			timeentry.QueuePunchUpdate(writes, write.TimeEntry, &entries.findByID(&write.ID).WorkedMinutes)
+			timeentry.QueuePunchUpdate(writes, write.TimeEntry, &state.entries.findByID(&write.ID).WorkedMinutes)
 		}
 	}
 	if len(decided.changedWorkDates) > 0 {
@@ -37,10 +39,7 @@ func storeDecision(ctx context.Context, tx pgx.Tx, request batch, entries entryS
 			return row.Scan(&mayAffectConfirmation)
 		})
 	}
-	if writes.Len() == 0 {
-		return false, nil
-	}
-	if err := tx.SendBatch(ctx, writes).Close(); err != nil {
+	if err := sendBatch(ctx, tx, writes); err != nil {
 		return false, fmt.Errorf("store punches of member %s: %w", request.memberID, err)
 	}
 	return mayAffectConfirmation, nil
