@@ -1,15 +1,11 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { RADII } from '@/lib/theme/tokens';
 
 import { Text } from './Text';
-
-/** Clears a tab bar or a screen's footer. */
-const BOTTOM_OFFSET = 76;
 
 const useSnackbarStore = create(() => ({ message: '', isVisible: false, sequenceNumber: 0 }));
 
@@ -19,13 +15,20 @@ export function showSnackbar(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+const useContentHeightStore = create<{ height?: number }>(() => ({}));
+
+/** The screen in front reports where its content ends, so that a snackbar clears its footer, the tabs and the keyboard. */
+export function setSnackbarAreaHeight(height: number): void {
+  useContentHeightStore.setState({ height });
+}
+
 function hideSnackbar(): void {
   useSnackbarStore.setState({ isVisible: false });
 }
 
 export function SnackbarHost() {
   const { message, isVisible, sequenceNumber } = useSnackbarStore();
-  const insets = useSafeAreaInsets();
+  const { height } = useContentHeightStore();
   useEffect(() => hideSnackbar, []);
 
   return (
@@ -34,7 +37,14 @@ export function SnackbarHost() {
       visible={isVisible}
       onDismiss={hideSnackbar}
       duration={Math.max(3500, message.length * 70)}
-      wrapperStyle={{ paddingBottom: insets.bottom + BOTTOM_OFFSET, paddingHorizontal: 8, pointerEvents: 'none' }}
+      wrapperStyle={{
+        top: 0,
+        height,
+        justifyContent: 'flex-end',
+        paddingBottom: 4,
+        paddingHorizontal: 8,
+        pointerEvents: 'none',
+      }}
       pointerEvents="none"
       style={{ borderRadius: RADII.button }}
     >

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { MINUTE_MS } from '@/lib/time/units';
+import { MINUTE_MS, SECOND_MS } from '@/lib/time/units';
 
 import { HOME } from '../../../../dev/mobile/standins/FakeLocationAdapter';
 import { DEPOT, YARD } from '../../../../dev/mobile/standins/server/records';
@@ -58,6 +58,18 @@ test('leaves an unpaid break out of the timer', async () => {
   await pressClockButton('End break');
 
   expect(screen.getByRole('timer')).toHaveTextContent('1:00:00');
+});
+
+test('renders only the timer when a second passes', async () => {
+  const app = await openToday();
+  await pressClockButton('Clock in');
+  // A parent's render would give the caption beside the timer a new props object.
+  const captionProps = screen.getByText('since 07:55').props;
+
+  await act(async () => app.clock.advance(SECOND_MS));
+
+  expect(screen.getByRole('timer')).toHaveTextContent('0:00:01');
+  expect(screen.getByText('since 07:55').props).toBe(captionProps);
 });
 
 test('clocks in at a site chosen from the list', async () => {
