@@ -14,6 +14,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e/screens', testMatch: '*.screens.ts' },
+    { name: 'timing', testDir: 'e2e/timing', testMatch: '*.timing.ts' },
   ],
   use: {
     baseURL: `http://localhost:${APP_PORT}`,
