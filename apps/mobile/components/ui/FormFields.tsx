@@ -24,7 +24,17 @@ export function FormTextField<Values extends FieldValues, Output>({
   name,
   ...props
 }: Binding<Values, Output> & Unbound<TextFieldProps>) {
-  return <TextField {...props} {...useBoundProps({ control, name })} />;
+  const { field, fieldState } = useController({ control, name });
+  // With the ref, a refused submit focuses the first invalid field, which scrolls it into view.
+  return (
+    <TextField
+      {...props}
+      ref={field.ref}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
 }
 
 export function FormDateTimeField<Values extends FieldValues, Output>({

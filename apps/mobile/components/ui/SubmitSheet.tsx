@@ -13,6 +13,7 @@ interface SubmitSheetProps {
   children: ReactNode;
   /** Defaults to "Save". When the button is disabled, the label says why. */
   submitLabel?: string;
+  submitVariant?: ButtonProps['variant'];
   isDisabled?: boolean;
   /** Closes the sheet on success. An ApiError that it throws is shown in the sheet. */
   onSubmit: () => Promise<unknown>;
@@ -43,6 +44,7 @@ export function SubmitSheet(props: SubmitSheetProps) {
         {secondaryAction && <Button {...secondaryAction} onPress={() => runAction(secondaryAction.onPress)} />}
         <Button
           label={submitLabel ?? getText('ui.actions.save')}
+          variant={props.submitVariant}
           isDisabled={isDisabled}
           onPress={() => runAction(onSubmit)}
         />

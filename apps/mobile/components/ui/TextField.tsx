@@ -1,4 +1,5 @@
-import { useWindowDimensions, type TextInputProps } from 'react-native';
+import type { Ref } from 'react';
+import { useWindowDimensions, type TextInput as NativeTextInput, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { RADII } from '@/lib/theme/tokens';
@@ -28,6 +29,7 @@ export interface TextFieldProps extends FieldProps, InputProps {
   onChange: (value: string) => void;
   /** A unit, such as "m". */
   suffix?: string;
+  ref?: Ref<NativeTextInput>;
 }
 
 export function TextField(props: TextFieldProps) {

@@ -17,7 +17,11 @@ export function showSubmitError<Values extends FieldValues, Output>(
   const name = fieldError && (fieldNames[fieldError.field] ?? (fieldError.field as FieldPath<Values>));
 
   if (fieldError && name && form.getValues(name) !== undefined) {
-    form.setError(name, { message: getText(errorTexts[fieldError.code] ?? 'ui.errors.invalidField') });
+    form.setError(
+      name,
+      { message: getText(errorTexts[fieldError.code] ?? 'ui.errors.invalidField') },
+      { shouldFocus: true },
+    );
   } else {
     form.setError('root.submit', { message: getErrorMessage(error, errorTexts) });
   }
