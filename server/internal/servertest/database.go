@@ -33,6 +33,7 @@ func (migrator) Migrate(ctx context.Context, _ *sql.DB, config pgtestdb.Config) 
 // CreateDatabase returns the URL of a migrated database on the DATABASE_URL server. It is dropped when the test passes.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
+	acquireDatabaseSlot(t)
 	serverURL, err := devdb.ParseServerURL()
 	require.NoError(t, err)
 	password, _ := serverURL.User.Password()
