@@ -2,12 +2,16 @@ package main
 
 import (
 	"context"
+	"flag"
 
 	"arrivo/internal/config"
 	"arrivo/internal/database"
 )
 
-func runMigrate(ctx context.Context, _ []string) error {
+func runMigrate(ctx context.Context, args []string) error {
+	if err := parseFlags(flag.NewFlagSet("migrate", flag.ContinueOnError), args); err != nil {
+		return err
+	}
 	settings, err := config.LoadDatabase()
 	if err != nil {
 		return err

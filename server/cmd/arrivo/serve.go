@@ -2,11 +2,14 @@ package main
 
 import (
 	"context"
+	"flag"
 	"fmt"
 	"log/slog"
 	"net"
 	"os"
 	"time"
+
+	"golang.org/x/sync/errgroup"
 
 	"arrivo/internal/config"
 	"arrivo/internal/database"
@@ -15,18 +18,45 @@ import (
 	"arrivo/internal/server"
 )
 
-func runServe(ctx context.Context, _ []string) error {
+func runServe(ctx context.Context, args []string) error {
+	if err := parseFlags(flag.NewFlagSet("serve", flag.ContinueOnError), args); err != nil {
+		return err
+	}
 	return withServer(ctx, func(replica *server.Server, settings config.Server) error {
-		listener, err := new(net.ListenConfig).Listen(ctx, "tcp", settings.HTTPAddr)
-		if err != nil {
-			return fmt.Errorf("listen on HTTP_ADDR: %w", err)
+		logger := replica.GetEnvironment().Logger
+		group, ctx := errgroup.WithContext(ctx)
+		group.Go(func() error {
+			listener, err := openListener(ctx, logger, "HTTP_ADDR", settings.HTTPAddr)
+			if err != nil {
+				return err
+			}
+			return replica.Serve(ctx, listener, replica)
+		})
+		if settings.MetricsAddr != "" {
+			group.Go(func() error {
+				listener, err := openListener(ctx, logger, "METRICS_ADDR", settings.MetricsAddr)
+				if err != nil {
+					return err
+				}
+				return server.ServeUntilCancelled(ctx, listener, replica.NewMetricsHandler())
+			})
 		}
-		replica.GetEnvironment().Logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
-		return replica.Serve(ctx, listener, replica)
+		return group.Wait()
 	})
 }
 
+// openListener listens on address, which is the value of the environment variable named variable.
+func openListener(ctx context.Context, logger *slog.Logger, variable, address string) (net.Listener, error) {
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
+	if err != nil {
+		return nil, fmt.Errorf("listen on %s: %w", variable, err)
+	}
+	logger.InfoContext(ctx, "listening", "variable", variable, "address", listener.Addr().String())
+	return listener, nil
+}
+
 // withServer calls run with a server built from the environment variables and the production dependencies.
+// It refuses a database with pending migrations.
 func withServer(ctx context.Context, run func(*server.Server, config.Server) error) error {
 	settings, err := config.LoadServer()
 	if err != nil {
@@ -41,6 +71,9 @@ func withServer(ctx context.Context, run func(*server.Server, config.Server) err
 		return err
 	}
 	defer pool.Close()
+	if err := database.CheckMigrations(ctx, pool); err != nil {
+		return err
+	}
 	replica, err := server.New(server.Dependencies{
 		Pool:           pool,
 		Now:            func() time.Time { return time.Now().UTC() },

@@ -50,5 +50,7 @@ func (s *Server) serveEvents(w http.ResponseWriter, r *http.Request) {
 		s.writeError(w, r, problem.New(http.StatusUpgradeRequired, "upgrade_required", "GET /events must be a WebSocket handshake"))
 		return
 	}
+	untrack := s.metrics.TrackLiveConnection()
+	defer untrack()
 	s.hub.ServeHTTP(w, r)
 }

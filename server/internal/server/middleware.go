@@ -1,10 +1,13 @@
 package server
 
 import (
+	"context"
 	"fmt"
 	"net/http"
 	"runtime/debug"
 	"time"
+
+	"github.com/riverqueue/river/rivertype"
 )
 
 type statusRecorder struct {
@@ -20,17 +23,25 @@ func (r *statusRecorder) WriteHeader(status int) {
 // Unwrap lets http.ResponseController reach the connection.
 func (r *statusRecorder) Unwrap() http.ResponseWriter { return r.ResponseWriter }
 
-// logRequests logs the route pattern and never the URL, headers or body, which hold emails, tokens and coordinates.
-func (s *Server) logRequests(next http.Handler) http.Handler {
+// recordRequests logs and counts by route pattern. It never records the URL, headers or body, which hold emails, tokens and coordinates.
+func (s *Server) recordRequests(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		startedAt := time.Now()
 		w.Header().Set("Cache-Control", "no-store")
 		w.Header().Set("X-Content-Type-Options", "nosniff")
 		recorder := &statusRecorder{ResponseWriter: w, status: http.StatusOK}
 		next.ServeHTTP(recorder, r)
-		s.env.Logger.InfoContext(r.Context(), "request",
-			"route", r.Pattern, "status", recorder.status, "durationMs", time.Since(startedAt).Milliseconds())
+		duration := time.Since(startedAt)
+		s.metrics.RecordRequest(r.Pattern, recorder.status, duration)
+		s.env.Logger.InfoContext(r.Context(), "request", "route", r.Pattern, "status", recorder.status, "durationMs", duration.Milliseconds())
 	})
+}
+
+// recordJobAttempt is River worker middleware.
+func (s *Server) recordJobAttempt(ctx context.Context, job *rivertype.JobRow, work func(context.Context) error) error {
+	err := work(ctx)
+	s.metrics.RecordJobAttempt(job.Kind, err)
+	return err
 }
 
 func (s *Server) recoverPanics(next http.Handler) http.Handler {

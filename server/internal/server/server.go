@@ -19,12 +19,15 @@ import (
 	"arrivo/internal/jobs"
 	"arrivo/internal/live"
 	"arrivo/internal/mail"
+	"arrivo/internal/metrics"
 	"arrivo/internal/push"
 )
 
 const (
 	maxJobWorkers   = 4
 	shutdownTimeout = 20 * time.Second
+	// jobRescueDelay is how long the job of a killed replica stays `running`. River's default of an hour would delay its email.
+	jobRescueDelay = 5 * time.Minute
 )
 
 // Dependencies is the outside world. Production passes real implementations; dev entries and tests pass stand-ins.
@@ -49,6 +52,7 @@ type Server struct {
 	trustedProxies []netip.Prefix
 	publisher      *live.Publisher
 	hub            *live.Hub
+	metrics        *metrics.Recorder
 	handler        http.Handler
 }
 
@@ -71,18 +75,22 @@ func New(dependencies Dependencies) (*Server, error) {
 		},
 		trustedProxies: dependencies.TrustedProxies,
 		publisher:      live.NewPublisher(dependencies.Pool, dependencies.Logger),
+		metrics:        metrics.NewRecorder(dependencies.Pool),
 	}
 	server.hub = server.newLiveHub(dependencies.AllowedOrigins)
 	router, err := server.newRouter()
 	if err != nil {
 		return nil, err
 	}
-	server.handler = server.logRequests(server.recoverPanics(router))
+	server.handler = server.recordRequests(server.recoverPanics(router))
 	return server, nil
 }
 
 // GetEnvironment returns what the features run on, for commands that call a use case directly.
 func (s *Server) GetEnvironment() *app.Environment { return s.env }
+
+// NewMetricsHandler returns the handler of GET /metrics. It has no authentication, so it belongs on a private address.
+func (s *Server) NewMetricsHandler() http.Handler { return s.metrics.NewHandler() }
 
 // ServeHTTP implements http.Handler.
 func (s *Server) ServeHTTP(w http.ResponseWriter, r *http.Request) { s.handler.ServeHTTP(w, r) }
@@ -92,11 +100,12 @@ func (s *Server) RunJobs(ctx context.Context) error {
 	registry := &jobs.Registry{Workers: river.NewWorkers()}
 	registerFeatureJobs(registry, s.env)
 	client, err := river.NewClient(riverpgxv5.New(s.env.Pool), &river.Config{
-		Logger:       s.env.Logger,
-		Middleware:   []rivertype.Middleware{river.WorkerMiddlewareFunc(s.publishJobChanges)},
-		PeriodicJobs: registry.PeriodicJobs,
-		Queues:       map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxJobWorkers}},
-		Workers:      registry.Workers,
+		Logger:               s.env.Logger,
+		Middleware:           []rivertype.Middleware{river.WorkerMiddlewareFunc(s.recordJobAttempt), river.WorkerMiddlewareFunc(s.publishJobChanges)},
+		PeriodicJobs:         registry.PeriodicJobs,
+		Queues:               map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxJobWorkers}},
+		RescueStuckJobsAfter: jobRescueDelay,
+		Workers:              registry.Workers,
 	})
 	if err != nil {
 		return fmt.Errorf("create River client: %w", err)
