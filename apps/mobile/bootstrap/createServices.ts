@@ -16,7 +16,7 @@ export function createServices(adapters: ServiceAdapters) {
     ...adapters.api,
     language: getLanguage(),
     getToken: session.getToken,
-    onUnauthenticated: (token) => void session.handleUnauthenticated(token).catch(adapters.crashReporter.recordError),
+    onUnauthenticated: (token) => session.handleUnauthenticated(token).catch(adapters.crashReporter.recordError),
   });
   const queryCache = createQueryCache(adapters.storage);
   session.addListener({ onStart: queryCache.clear, onEnd: queryCache.clear });

@@ -3,7 +3,7 @@ import type { FieldError, Problem } from './schema';
 /**
  * - `network`: no answer from the API. That includes a proxy's or a Wi-Fi login page's successful answer.
  * - `timeout`: no answer in time. The server may have applied the request.
- * - `noToken`: the session token could not be read, so nothing was sent.
+ * - `noToken`: the session token is missing or could not be read, so nothing was sent.
  * - `http`: an error status.
  */
 export type ApiErrorKind = 'network' | 'timeout' | 'noToken' | 'http';

@@ -34,6 +34,39 @@ test('sends nothing when the token cannot be read', async () => {
   expect(transport).not.toHaveBeenCalled();
 });
 
+test('keeps the session when the token cannot be read', async () => {
+  const onUnauthenticated = jest.fn();
+  const client = createClient({ onUnauthenticated, getToken: () => Promise.reject(new Error('keychain is locked')) });
+
+  await expect(client.get('/me')).rejects.toMatchObject({ kind: 'noToken' });
+
+  expect(onUnauthenticated).not.toHaveBeenCalled();
+});
+
+test('reports a missing token', async () => {
+  const onUnauthenticated = jest.fn();
+  const client = createClient({ onUnauthenticated, getToken: async () => undefined });
+
+  await expect(client.get('/me')).rejects.toMatchObject({ kind: 'noToken' });
+
+  expect(onUnauthenticated).toHaveBeenCalledWith(undefined);
+});
+
+test('rejects a 401 only after the sign-out has finished', async () => {
+  let isSignedOut = false;
+  const client = createClient({
+    transport: createTransport(401, 'application/problem+json', UNAUTHENTICATED),
+    async onUnauthenticated() {
+      await new Promise((resolve) => setImmediate(resolve));
+      isSignedOut = true;
+    },
+  });
+
+  await expect(client.get('/me')).rejects.toMatchObject({ status: 401 });
+
+  expect(isSignedOut).toBe(true);
+});
+
 test('treats the 200 of a Wi-Fi login page as a network failure', async () => {
   const client = createClient({ transport: createTransport(200, 'text/html', '<html></html>') });
 

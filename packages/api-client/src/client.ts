@@ -13,8 +13,11 @@ export interface ApiClientConfig {
   baseUrl: string;
   /** Returns the session token. When it returns undefined or rejects, no request is sent. */
   getToken: () => Promise<string | undefined>;
-  /** Called with the token that the API refused with a 401. */
-  onUnauthenticated: (token: string) => void;
+  /**
+   * Called with the token that the API refused with a 401, or with undefined when `getToken` found none.
+   * The request rejects after this resolves, so a background task does not end before the sign-out.
+   */
+  onUnauthenticated: (token: string | undefined) => Promise<void> | void;
   /** Sent as Accept-Language. */
   language?: string;
   /** Defaults to axios's own transport. */
@@ -41,9 +44,12 @@ export function createApiClient(config: ApiClientConfig) {
   const http = create({ baseURL: config.baseUrl, adapter: config.transport, validateStatus: () => true });
 
   async function readToken(): Promise<string> {
-    const token = await config.getToken().catch(() => undefined);
-    if (token === undefined) throw new ApiError('noToken');
-    return token;
+    const token = await config.getToken().catch(() => {
+      throw new ApiError('noToken');
+    });
+    if (token !== undefined) return token;
+    await config.onUnauthenticated(undefined);
+    throw new ApiError('noToken');
   }
 
   async function sendRequest(method: HttpMethod, path: string, options: UntypedOptions, responseType?: 'arraybuffer') {
@@ -71,7 +77,7 @@ export function createApiClient(config: ApiClientConfig) {
     if (response.status < 300) return response;
 
     const problem = readProblem(response);
-    if (token && problem?.code === 'unauthenticated') config.onUnauthenticated(token);
+    if (token && problem?.code === 'unauthenticated') await config.onUnauthenticated(token);
     throw new ApiError('http', response.status, problem);
   }
 

@@ -54,6 +54,46 @@ test('ignores a late 401 for an earlier token', async () => {
   expect(session.store.getState().status).toBe('signedIn');
 });
 
+test('ends a session whose token the keychain has lost', async () => {
+  const { standIns, session } = await createSignedInSession();
+  standIns.secureStore.items.clear();
+
+  await session.handleUnauthenticated(undefined);
+
+  expect(session.store.getState()).toEqual({ status: 'signedOut', reason: 'expired' });
+});
+
+test('keeps a sign-in that overlaps the 401 of an earlier token', async () => {
+  const { session, member, organization } = await createSignedInSession();
+
+  await Promise.all([
+    session.handleUnauthenticated('current-token'),
+    session.startSession({ token: 'new-token', member, organization }),
+  ]);
+
+  expect(await session.getToken()).toBe('new-token');
+});
+
+test.each(['{"member', '{}'])('starts signed out when the stored session is %s', async (text) => {
+  const { standIns } = await createSignedInSession();
+  standIns.storage.items.set('session', text);
+  const session = createSessionService(standIns);
+
+  await session.loadSession();
+
+  expect(session.store.getState().status).toBe('signedOut');
+});
+
+test('keeps the token when storage cannot be read', async () => {
+  const { standIns } = await createSignedInSession();
+  standIns.storage.isLocked = true;
+  const session = createSessionService(standIns);
+
+  await expect(session.loadSession()).rejects.toThrow('storage is locked');
+
+  expect(await session.getToken()).toBe('current-token');
+});
+
 test('does not report a 401 during sign-out as an expiry', async () => {
   const { session } = await createSignedInSession();
 

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { ServiceAdapters } from '@/lib/adapters';
+import { isMalformedValueError } from '@/lib/storage/isMalformedValueError';
 import { createStoredValue } from '@/lib/storage/storedValue';
 
 const TOKEN_KEY = 'sessionToken';
@@ -15,7 +16,7 @@ const requiredFieldsSchema = z.object({
 });
 const storedSessionSchema = z.custom<Me>((value) => requiredFieldsSchema.safeParse(value).success);
 
-/** `expired` is any 401: an expired or revoked session, or a removed member. */
+/** `expired` is an expired or revoked session, a removed member, or a token that the keychain has lost. */
 export type SessionEndReason = 'signedOut' | 'expired';
 
 export type SessionState =
@@ -56,7 +57,12 @@ export function createSessionService({ storage, secureStore, crashReporter }: Se
 
   async function restoreSession(): Promise<void> {
     if (store.getState().status !== 'loading') return;
-    const me = await storedSession.read();
+    const me = await storedSession.read().catch((error: unknown) => {
+      if (!isMalformedValueError(error)) throw error;
+      // A new sign-in replaces the value, and the clock keeps its unsent punches until then.
+      crashReporter.recordError(error);
+      return undefined;
+    });
     // The keychain survives a reinstall and storage does not, so a token without a session is a leftover.
     if (!me) await removeToken();
     publishState(me ? { status: 'signedIn', me } : { status: 'signedOut' });
@@ -91,13 +97,15 @@ export function createSessionService({ storage, secureStore, crashReporter }: Se
   }
 
   function endSession(reason: SessionEndReason): Promise<void> {
-    return mutex.runExclusive(async () => {
-      if (store.getState().status === 'signedOut') return;
-      for (const listener of listeners) await listener.onEnd?.(reason);
-      await storedSession.remove();
-      await removeToken();
-      publishState({ status: 'signedOut', reason });
-    });
+    return mutex.runExclusive(() => removeSession(reason));
+  }
+
+  async function removeSession(reason: SessionEndReason): Promise<void> {
+    if (store.getState().status === 'signedOut') return;
+    for (const listener of listeners) await listener.onEnd?.(reason);
+    await storedSession.remove();
+    await removeToken();
+    publishState({ status: 'signedOut', reason });
   }
 
   /**
@@ -114,9 +122,14 @@ export function createSessionService({ storage, secureStore, crashReporter }: Se
     }
   }
 
-  /** Ends the session unless `refusedToken` belongs to an earlier one. */
-  async function handleUnauthenticated(refusedToken: string): Promise<void> {
-    if (!isSigningOut && refusedToken === (await getToken())) await endSession('expired');
+  /**
+   * Ends the session unless `refusedToken` belongs to an earlier one. It is undefined when the keychain holds no token,
+   * as after Android invalidates its key.
+   */
+  function handleUnauthenticated(refusedToken: string | undefined): Promise<void> {
+    return mutex.runExclusive(async () => {
+      if (!isSigningOut && refusedToken === (await getToken())) await removeSession('expired');
+    });
   }
 
   function addListener(listener: SessionListener): void {
