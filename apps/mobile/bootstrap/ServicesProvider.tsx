@@ -20,7 +20,10 @@ interface ServicesProviderProps {
 
 export function ServicesProvider({ adapters, services, children }: ServicesProviderProps) {
   useEffect(() => adapters.appState.subscribe((isForeground) => focusManager.setFocused(isForeground)), [adapters]);
-  useEffect(() => adapters.network.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [adapters]);
+  useEffect(() => {
+    onlineManager.setOnline(adapters.network.isOnline());
+    return adapters.network.subscribe((isOnline) => onlineManager.setOnline(isOnline));
+  }, [adapters]);
   const isSignedIn = useStore(services.session.store, ({ status }) => status === 'signedIn');
 
   return (
