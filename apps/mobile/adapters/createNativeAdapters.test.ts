@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { getCalendars } from 'expo-localization';
+import { AppState, Platform } from 'react-native';
 
 import { createNativeAdapters } from './createNativeAdapters';
 
@@ -9,7 +10,7 @@ jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addE
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: {} } }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'es-MX' }, { languageTag: 'en-US' }],
-  getCalendars: () => [{ timeZone: 'America/Phoenix', uses24hourClock: null }],
+  getCalendars: jest.fn(() => [{ timeZone: 'America/Phoenix', uses24hourClock: null }]),
 }));
 jest.mock('expo-notifications', () => ({}));
 jest.mock('react-native-maps', () => ({}));
@@ -36,6 +37,17 @@ test('reads the languages, time zone and clock style of the phone', () => {
     timeZone: 'America/Phoenix',
     uses24HourClock: false,
   });
+});
+
+test('reads the time zone again at each foreground', () => {
+  const { device } = createNativeAdapters(CRASH_REPORTER);
+  const [, reportState] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+  const [calendar] = getCalendars();
+  jest.mocked(getCalendars).mockReturnValueOnce([{ ...calendar, timeZone: 'America/Denver' }]);
+
+  reportState('active');
+
+  expect(device.timeZone).toBe('America/Denver');
 });
 
 test.each([true, false])('has a map on Android only with a key (hasAndroidMapsKey: %p)', (hasAndroidMapsKey) => {

@@ -5,15 +5,25 @@ import { Linking, Platform } from 'react-native';
 
 import type { DeviceAdapter } from '@/lib/adapters';
 
-/** Reads the phone's settings once per process. */
+import { appState } from './appState';
+
+/** A process can outlive a journey, so the time zone and the clock style are read again at each foreground. */
 export function createDeviceAdapter(): DeviceAdapter {
-  const [calendar] = getCalendars();
+  let [calendar] = getCalendars();
+  appState.subscribe((isForeground) => {
+    if (isForeground) [calendar] = getCalendars();
+  });
+
   return {
     name: Constants.deviceName ?? (Platform.OS === 'ios' ? 'iPhone' : 'Android'),
     appVersion: Constants.expoConfig?.version ?? '',
     languageTags: getLocales().map((locale) => locale.languageTag),
-    timeZone: calendar.timeZone ?? 'UTC',
-    uses24HourClock: calendar.uses24hourClock ?? false,
+    get timeZone() {
+      return calendar.timeZone ?? 'UTC';
+    },
+    get uses24HourClock() {
+      return calendar.uses24hourClock ?? false;
+    },
     createUuid: randomUUID,
     openAppSettings: () => Linking.openSettings(),
   };

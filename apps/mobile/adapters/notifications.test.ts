@@ -72,8 +72,8 @@ test('creates a high-importance channel on Android only', async () => {
   );
 });
 
-test('shows notifications in the foreground', async () => {
-  await notifications.configure({ channelName: 'Clock', categories: [] });
+test('shows notifications in the foreground of a process that has scheduled none', async () => {
+  notifications.subscribeToResponses(() => {});
 
   const [handler] = library.setNotificationHandler.mock.lastCall!;
   expect(await handler?.handleNotification({} as Notifications.Notification)).toMatchObject({

@@ -67,7 +67,6 @@ export const notifications: NotificationAdapter = {
   },
 
   async configure({ channelName, categories }) {
-    Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
     if (Platform.OS === 'android') {
       const importance = Notifications.AndroidImportance.HIGH;
       await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name: channelName, importance });
@@ -92,6 +91,8 @@ export const notifications: NotificationAdapter = {
   },
 
   subscribeToResponses(listener) {
+    // Not in `configure`: a notification that an earlier process scheduled can be due in one that schedules none.
+    Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
     function deliverResponse(response: Notifications.NotificationResponse) {
       // The library keeps the last response, and would return it to the next subscriber.
       Notifications.clearLastNotificationResponse();

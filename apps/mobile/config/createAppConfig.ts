@@ -67,7 +67,8 @@ export function createAppConfig(options: AppConfigOptions): ExpoConfig {
       ],
     },
     plugins: [
-      'expo-router',
+      // The sitemap is a developer's list of every route, which a link could open in a release.
+      ['expo-router', { sitemap: false }],
       'expo-background-task',
       ['expo-location', LOCATION_OPTIONS],
       ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
