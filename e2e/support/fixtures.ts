@@ -36,6 +36,7 @@ export const test = base.extend<Options & Fixtures, { server: DevServer }>({
 
   // A test moves the server's clock, so each worker has a server of its own.
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, use) => {
       const server = await startTemporaryDevServer();
       await use(server);
