@@ -70,37 +70,46 @@ func (p Period) classifyRows(rows []db.ListCountedEntriesRow) (EntriesByMember, 
 	exemptPolicy.Rule = overtime.None
 	defaultClassifier, exemptClassifier := overtime.NewClassifier(p.Policy), overtime.NewClassifier(exemptPolicy)
 
-	entriesByMember := make(EntriesByMember, len(rows))
-	for _, row := range rows {
-		entries, err := decodeEntries(row)
+	entriesByMember := EntriesByMember{}
+	for memberID, memberRows := range groupByMember(rows) {
+		entries, err := decodeEntries(memberRows)
 		if err != nil {
 			return nil, err
 		}
 		classifier := defaultClassifier
-		if slices.Contains(p.ExemptMemberIDs, row.MemberID) {
+		if slices.Contains(p.ExemptMemberIDs, memberID) {
 			classifier = exemptClassifier
 		}
 		// The entries before the period count toward the thresholds, but are paid with their own period.
 		classified := make([]ClassifiedEntry, 0, len(entries))
 		for index, split := range classifier.ClassifyEntries(entries) {
-			if workDate := row.WorkDates[index]; p.Contains(workDate) {
+			if workDate := memberRows[index].WorkDate; p.Contains(workDate) {
 				classified = append(classified, ClassifiedEntry{WorkDate: workDate, Split: split})
 			}
 		}
 		if len(classified) > 0 {
-			entriesByMember[row.MemberID] = classified
+			entriesByMember[memberID] = classified
 		}
 	}
 	return entriesByMember, nil
 }
 
-func decodeEntries(row db.ListCountedEntriesRow) ([]overtime.Entry, error) {
-	entries := make([]overtime.Entry, len(row.Starts))
-	for index, start := range row.Starts {
-		entries[index] = overtime.Entry{Start: start, WorkedMinutes: row.WorkedMinutes[index]}
-		if breaks := row.Breaks[index]; breaks != nil {
-			if err := json.Unmarshal(breaks, &entries[index].Breaks); err != nil {
-				return nil, fmt.Errorf("decode breaks of member %s at %s: %w", row.MemberID, start, err)
+// groupByMember takes a fraction of the time that PostgreSQL needs to sort and group the same rows.
+func groupByMember(rows []db.ListCountedEntriesRow) map[uuid.UUID][]*db.ListCountedEntriesRow {
+	rowsByMember := map[uuid.UUID][]*db.ListCountedEntriesRow{}
+	for index, row := range rows {
+		rowsByMember[row.MemberID] = append(rowsByMember[row.MemberID], &rows[index])
+	}
+	return rowsByMember
+}
+
+func decodeEntries(rows []*db.ListCountedEntriesRow) ([]overtime.Entry, error) {
+	entries := make([]overtime.Entry, len(rows))
+	for index, row := range rows {
+		entries[index] = overtime.Entry{Start: row.StartAt, WorkedMinutes: row.WorkedMinutes}
+		if row.BreaksJson != nil {
+			if err := json.Unmarshal(row.BreaksJson, &entries[index].Breaks); err != nil {
+				return nil, fmt.Errorf("decode breaks of member %s at %s: %w", row.MemberID, row.StartAt, err)
 			}
 		}
 	}
