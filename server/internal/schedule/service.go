@@ -46,6 +46,9 @@ func replaceSchedule(ctx context.Context, env *app.Environment, actor identity.A
 		if err != nil {
 			return err
 		}
+		if err := preservePastTimeOff(ctx, tx, actor.OrgID, []uuid.UUID{memberID}, now); err != nil {
+			return err
+		}
 		if err := replaceRows(ctx, tx, actor.OrgID, memberID, rows, now); err != nil {
 			return err
 		}
@@ -73,6 +76,9 @@ func copySchedule(ctx context.Context, env *app.Environment, actor identity.Acto
 		}
 		rows, err := listEditableRows(ctx, tx, actor.OrgID, sourceID, now)
 		if err != nil {
+			return err
+		}
+		if err := preservePastTimeOff(ctx, tx, actor.OrgID, targetIDs, now); err != nil {
 			return err
 		}
 		if err := db.New(tx).DeleteWeeklyScheduleDays(ctx, targetIDs); err != nil {
