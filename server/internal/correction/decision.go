@@ -44,14 +44,11 @@ func Decide(
 	return resolveRequest(ctx, tx, stored, resolution)
 }
 
-// Withdraw withdraws the actor's pending correction. The caller has locked the actor.
+// Withdraw withdraws a pending correction. The caller has locked the actor and checked that it is theirs.
 func Withdraw(ctx context.Context, tx pgx.Tx, actor identity.Actor, requestID uuid.UUID, now time.Time) (api.CorrectionRequest, error) {
 	stored, err := getPending(ctx, tx, actor.OrgID, requestID)
 	if err != nil {
 		return api.CorrectionRequest{}, err
-	}
-	if stored.MemberID != actor.MemberID {
-		return api.CorrectionRequest{}, problem.NewNotFound("request", requestID)
 	}
 	return resolveRequest(ctx, tx, stored, db.ResolveCorrectionParams{
 		ID: requestID, State: string(api.RequestStateWithdrawn), TimeEntryID: stored.TimeEntryID, DecidedAt: &now,

@@ -172,3 +172,16 @@ func TestSimultaneousApprovalsAddOneEntry(t *testing.T) {
 	assert.Equal(t, 1, servertest.CountStatus(responses, http.StatusConflict))
 	assert.Equal(t, 1, f.QueryInt(`SELECT count(*) FROM time_entries`))
 }
+
+func TestBreakTotalWithAnEmptyListReplacesRecordedBreaks(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	entryID := f.staff.CreateEntry("2027-02-01 08:00", "2027-02-01 16:00", f.NewUnpaidBreak("2027-02-01 12:00", "2027-02-01 12:10"))
+	input := f.newCorrection(entryID, "2027-02-01 08:00", "2027-02-01 16:00")
+	input.ProposedBreaksMin, input.ProposedBreaks = 30, &[]api.BreakInput{}
+
+	entry := f.submitAndApprove(input).Entry
+
+	require.Equal(t, 450, entry.WorkedMinutes)
+	require.Empty(t, entry.Breaks)
+}

@@ -52,16 +52,25 @@ func buildProposal(
 	if input.IsVoid != nil && *input.IsVoid {
 		return buildVoidProposal(current)
 	}
+	// An empty list has no break times either, so the total stands alone. Unlike an absent list, it keeps no recorded break.
+	breaks := input.ProposedBreaks
+	isBreakListEmpty := breaks != nil && len(*breaks) == 0
+	if isBreakListEmpty {
+		breaks = nil
+	}
 	proposal, err := timeentry.NewProposal(timeentry.ProposalInput{
 		SiteID:             input.SiteID,
 		Start:              input.ProposedStart,
 		End:                input.ProposedEnd,
-		Breaks:             input.ProposedBreaks,
+		Breaks:             breaks,
 		UnpaidBreakMinutes: &input.ProposedBreaksMin,
 		Fields:             inputFields,
 	}, current, org.MaxPaidBreakMinutes, now)
 	if err != nil {
 		return timeentry.Proposal{}, err
+	}
+	if isBreakListEmpty {
+		proposal.Breaks = []worktime.Break{}
 	}
 	entryID := uuid.Nil
 	if current != nil {

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -13,6 +12,7 @@ import (
 	"arrivo/internal/db"
 	"arrivo/internal/organization"
 	"arrivo/internal/schedule"
+	"arrivo/internal/worktime"
 )
 
 const maxOverlappingRequests = 5
@@ -60,7 +60,7 @@ func AttachImpact(ctx context.Context, tx db.DBTX, orgID uuid.UUID, requests []a
 func summarizeShifts(shifts []schedule.Shift) *api.TimeOffImpact {
 	impact := &api.TimeOffImpact{ShiftCount: len(shifts), ShiftDates: []calendar.Date{}, Overlapping: []api.OverlappingTimeOff{}}
 	for _, shift := range shifts {
-		impact.ScheduledMinutes += int(shift.End.Sub(shift.Start) / time.Minute)
+		impact.ScheduledMinutes += worktime.CountMinutes(shift.Start, shift.End)
 		impact.ShiftDates = append(impact.ShiftDates, shift.WorkDate)
 	}
 	impact.ShiftDates = slices.Compact(impact.ShiftDates)
