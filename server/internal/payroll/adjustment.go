@@ -14,11 +14,12 @@ import (
 	"arrivo/internal/timesheet"
 )
 
-// adjustment is the difference between a member's present hours in a closed period and what has been paid for it.
+// adjustment is the difference between a member's present hours and time off in a closed period and what has been paid for it.
 type adjustment struct {
 	sourcePeriodID uuid.UUID
 	sourceDates    calendar.Range
-	overtime.Split
+	worked         overtime.Split
+	timeOff        timeOffSplit
 }
 
 // adjustmentsByMember lists each member's adjustments, oldest source period first.
@@ -43,23 +44,21 @@ func (l ledger) computeAdjustments(ctx context.Context) (adjustmentsByMember, er
 		return nil, fmt.Errorf("list changed closed periods: %w", err)
 	}
 	for _, changed := range changedPeriods {
-		source := changed.PayrollPeriod
-		differences, err := l.computeDifferences(ctx, source, changed.MemberIds)
+		differences, err := l.computeDifferences(ctx, changed.PayrollPeriod, changed.MemberIds)
 		if err != nil {
 			return nil, err
 		}
 		for memberID, difference := range differences {
-			if !difference.IsZero() {
-				sourceDates := calendar.Range{Start: source.PeriodStart, End: source.PeriodEnd}
-				adjustments[memberID] = append(adjustments[memberID], adjustment{source.ID, sourceDates, difference})
+			if !difference.worked.IsZero() || !difference.timeOff.isZero() {
+				adjustments[memberID] = append(adjustments[memberID], difference)
 			}
 		}
 	}
 	return adjustments, nil
 }
 
-// computeDifferences recomputes the members' hours in source with its stored settings, and subtracts all that was paid for it.
-func (l ledger) computeDifferences(ctx context.Context, source db.PayrollPeriod, memberIDs []uuid.UUID) (map[uuid.UUID]overtime.Split, error) {
+// computeDifferences recomputes the members' minutes in source with its stored settings, and subtracts all that was paid for it.
+func (l ledger) computeDifferences(ctx context.Context, source db.PayrollPeriod, memberIDs []uuid.UUID) (map[uuid.UUID]adjustment, error) {
 	period, err := timesheet.NewClosedPeriod(source)
 	if err != nil {
 		return nil, err
@@ -68,18 +67,30 @@ func (l ledger) computeDifferences(ctx context.Context, source db.PayrollPeriod,
 	if err != nil {
 		return nil, err
 	}
+	timeOff, err := computeTimeOff(ctx, l.tx, period)
+	if err != nil {
+		return nil, err
+	}
 	payments, err := db.New(l.tx).ListPaidMinutes(ctx, db.ListPaidMinutesParams{PeriodID: source.ID, MemberIds: memberIDs})
 	if err != nil {
 		return nil, fmt.Errorf("list paid minutes of period %s: %w", source.PeriodStart, err)
 	}
-	differences := make(map[uuid.UUID]overtime.Split, len(memberIDs))
+	differences := make(map[uuid.UUID]adjustment, len(memberIDs))
 	for _, memberID := range memberIDs {
-		differences[memberID] = entries.SumMember(memberID)
+		differences[memberID] = adjustment{
+			sourcePeriodID: source.ID, sourceDates: period.Range, worked: entries.SumMember(memberID), timeOff: timeOff[memberID],
+		}
 	}
 	for _, payment := range payments {
-		differences[payment.MemberID] = differences[payment.MemberID].Sub(overtime.Split{
+		difference := differences[payment.MemberID]
+		difference.worked = difference.worked.Sub(overtime.Split{
 			RegularMinutes: payment.RegularMinutes, OvertimeMinutes: payment.OvertimeMinutes, DoubleTimeMinutes: payment.DoubleTimeMinutes,
 		})
+		difference.timeOff = difference.timeOff.sub(timeOffSplit{
+			VacationMinutes: payment.VacationMinutes, SickMinutes: payment.SickMinutes,
+			UnpaidMinutes: payment.UnpaidTimeOffMinutes, OtherMinutes: payment.OtherTimeOffMinutes,
+		})
+		differences[payment.MemberID] = difference
 	}
 	return differences, nil
 }
@@ -95,8 +106,12 @@ func (l ledger) readClosedAdjustments(ctx context.Context) (adjustmentsByMember,
 		adjustments[stored.MemberID] = append(adjustments[stored.MemberID], adjustment{
 			sourcePeriodID: stored.SourcePeriodID,
 			sourceDates:    calendar.Range{Start: row.PeriodStart, End: row.PeriodEnd},
-			Split: overtime.Split{
+			worked: overtime.Split{
 				RegularMinutes: stored.RegularMinutes, OvertimeMinutes: stored.OvertimeMinutes, DoubleTimeMinutes: stored.DoubleTimeMinutes,
+			},
+			timeOff: timeOffSplit{
+				VacationMinutes: stored.VacationMinutes, SickMinutes: stored.SickMinutes,
+				UnpaidMinutes: stored.UnpaidTimeOffMinutes, OtherMinutes: stored.OtherTimeOffMinutes,
 			},
 		})
 	}

@@ -90,12 +90,16 @@ func (l ledger) storeLines(ctx context.Context, periodID uuid.UUID) error {
 		})
 		for _, adjustment := range line.adjustments {
 			adjustments = append(adjustments, db.InsertPayrollAdjustmentsParams{
-				PeriodID:          periodID,
-				SourcePeriodID:    adjustment.sourcePeriodID,
-				MemberID:          line.memberID,
-				RegularMinutes:    adjustment.RegularMinutes,
-				OvertimeMinutes:   adjustment.OvertimeMinutes,
-				DoubleTimeMinutes: adjustment.DoubleTimeMinutes,
+				PeriodID:             periodID,
+				SourcePeriodID:       adjustment.sourcePeriodID,
+				MemberID:             line.memberID,
+				RegularMinutes:       adjustment.worked.RegularMinutes,
+				OvertimeMinutes:      adjustment.worked.OvertimeMinutes,
+				DoubleTimeMinutes:    adjustment.worked.DoubleTimeMinutes,
+				VacationMinutes:      adjustment.timeOff.VacationMinutes,
+				SickMinutes:          adjustment.timeOff.SickMinutes,
+				UnpaidTimeOffMinutes: adjustment.timeOff.UnpaidMinutes,
+				OtherTimeOffMinutes:  adjustment.timeOff.OtherMinutes,
 			})
 		}
 	}

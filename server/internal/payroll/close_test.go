@@ -192,3 +192,30 @@ func TestCloseEmptiesTheChangeLogUpToItsEnd(t *testing.T) {
 
 	require.Equal(t, 1, f.QueryInt(`SELECT count(*) FROM work_date_changes`))
 }
+
+func TestConcurrentClosesOfManyPeriodsAllSucceed(t *testing.T) {
+	t.Parallel()
+	const periodCount = 16
+	f := newFixture(t)
+	f.SetTime("2027-03-01 09:00")
+
+	responses := servertest.SendConcurrently(periodCount, func(index int) servertest.Response {
+		return f.postClose(calendar.MustParseDate(secondPeriod).AddDays(-14 * index).String())
+	})
+
+	require.Equal(t, periodCount, servertest.CountStatus(responses, http.StatusOK))
+}
+
+func TestEntryThatSpansAShortDayAdjustsThePeriodTwoDaysLater(t *testing.T) {
+	t.Parallel()
+	const fourthPeriod, fifthPeriod = "2027-03-15", "2027-03-29"
+	f := newFixture(t)
+	f.SetTime("2027-04-05 09:00")
+	f.staff.CreateDailyEntries(fourthPeriod, 8, 8, 8, 8, 8)
+	f.closePeriod(fourthPeriod)
+
+	// Sunday, March 14 has 23 hours, so 30 minutes of this entry fall in the next week.
+	f.staff.CreateEntry("2027-03-13 23:30", "2027-03-15 00:30")
+
+	require.Equal(t, 30, f.findStaff(f.getReport(fifthPeriod)).Adjustments[0].OvertimeMinutes)
+}

@@ -43,7 +43,7 @@ func (r exportResponse) VisitExportPayrollResponse(w http.ResponseWriter) error 
 
 func (r exportResponse) writeFile(output *attachmentWriter) error {
 	if _, isVendorFormat := vendorLayouts[r.format]; isVendorFormat {
-		file, err := withLedger(r.ctx, r.env, r.orgID, r.periodStart, func(l ledger) (vendorFile, error) {
+		file, err := runWithLedger(r.ctx, r.env, r.orgID, r.periodStart, func(l ledger) (vendorFile, error) {
 			return l.exportVendorFile(r.ctx, r.format)
 		})
 		if err != nil {
@@ -53,7 +53,7 @@ func (r exportResponse) writeFile(output *attachmentWriter) error {
 		_, err = output.Write(file.content)
 		return err
 	}
-	_, err := withLedger(r.ctx, r.env, r.orgID, r.periodStart, func(l ledger) (struct{}, error) {
+	_, err := runWithLedger(r.ctx, r.env, r.orgID, r.periodStart, func(l ledger) (struct{}, error) {
 		output.fileName = l.formatFileName(string(r.format))
 		if r.format == api.PayrollExportFormatSummary {
 			return struct{}{}, l.writeSummary(r.ctx, output)

@@ -117,11 +117,10 @@ func TestVendorExportNamesMembersWithMissingValues(t *testing.T) {
 func TestExportCheckReportsMemberDefects(t *testing.T) {
 	t.Parallel()
 	testCases := map[api.PayrollMemberDefectCode]struct{ format, update string }{
-		api.PayrollMemberDefectCodePayrollIDMissing:   {"gusto", `payroll_id = ''`},
-		api.PayrollMemberDefectCodePayrollIDDuplicate: {"adp", `payroll_id = '7'`},
-		api.PayrollMemberDefectCodePayrollIDTooLong:   {"paychex", `payroll_id = left(id::text, 11)`},
-		api.PayrollMemberDefectCodeFirstNameMissing:   {"gusto", `first_name = ''`},
-		api.PayrollMemberDefectCodeLastNameMissing:    {"gusto", `last_name = ''`},
+		api.PayrollMemberDefectCodePayrollIDMissing: {"gusto", `payroll_id = ''`},
+		api.PayrollMemberDefectCodePayrollIDTooLong: {"paychex", `payroll_id = left(id::text, 11)`},
+		api.PayrollMemberDefectCodeFirstNameMissing: {"gusto", `first_name = ''`},
+		api.PayrollMemberDefectCodeLastNameMissing:  {"gusto", `last_name = ''`},
 	}
 	for code, testCase := range testCases {
 		t.Run(string(code), func(t *testing.T) {
@@ -200,4 +199,28 @@ func TestPayrollIDCanBeAddedAfterTheClose(t *testing.T) {
 	f.setWorker(f.staff, "Maya", "Chen", "0007")
 
 	require.Equal(t, "0007", f.exportRows(firstPeriod, "adp")[0]["File #"])
+}
+
+func TestExportCheckNamesBothMembersWhoShareAPayrollID(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.staff.CreateDailyEntries(firstPeriod, 8)
+
+	f.setWorker(f.manager, "Noor", "Aziz", "00042")
+
+	codes := []api.PayrollMemberDefectCode{api.PayrollMemberDefectCodePayrollIDDuplicate}
+	expected := []api.PayrollMemberDefect{
+		{MemberID: f.staff.ID, DisplayName: "Maya Chen", Codes: codes},
+		{MemberID: f.manager.ID, DisplayName: "Noor Aziz", Codes: codes},
+	}
+	require.Equal(t, expected, f.checkFirstPeriodExport("adp").Members)
+}
+
+func TestSharedPayrollIDBlocksNothingWhenNeitherMemberIsPaid(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	f.setWorker(f.manager, "Noor", "Aziz", "00042")
+
+	require.Empty(t, f.exportRows(firstPeriod, "adp"))
 }

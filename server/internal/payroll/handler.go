@@ -19,7 +19,7 @@ func (h Handler) GetDuePayrollPeriod(ctx context.Context, _ api.GetDuePayrollPer
 
 // GetPayrollReport implements GET /payroll/{periodStart}.
 func (h Handler) GetPayrollReport(ctx context.Context, request api.GetPayrollReportRequestObject) (api.GetPayrollReportResponseObject, error) {
-	report, err := withLedger(ctx, h.Env, identity.GetActor(ctx).OrgID, request.PeriodStart, func(l ledger) (api.PayrollReport, error) {
+	report, err := runWithLedger(ctx, h.Env, identity.GetActor(ctx).OrgID, request.PeriodStart, func(l ledger) (api.PayrollReport, error) {
 		return l.getReport(ctx)
 	})
 	return api.GetPayrollReport200JSONResponse(report), err
@@ -28,7 +28,7 @@ func (h Handler) GetPayrollReport(ctx context.Context, request api.GetPayrollRep
 // ClosePayrollPeriod implements POST /payroll/{periodStart}/close.
 func (h Handler) ClosePayrollPeriod(ctx context.Context, request api.ClosePayrollPeriodRequestObject) (api.ClosePayrollPeriodResponseObject, error) {
 	actor := identity.GetActor(ctx)
-	report, err := withLedger(ctx, h.Env, actor.OrgID, request.PeriodStart, func(l ledger) (api.PayrollReport, error) {
+	report, err := runWithLedger(ctx, h.Env, actor.OrgID, request.PeriodStart, func(l ledger) (api.PayrollReport, error) {
 		return l.closePeriod(ctx, actor.MemberID)
 	})
 	return api.ClosePayrollPeriod200JSONResponse(report), err
@@ -36,7 +36,7 @@ func (h Handler) ClosePayrollPeriod(ctx context.Context, request api.ClosePayrol
 
 // SendPayrollReminder implements POST /payroll/{periodStart}/reminders.
 func (h Handler) SendPayrollReminder(ctx context.Context, request api.SendPayrollReminderRequestObject) (api.SendPayrollReminderResponseObject, error) {
-	memberCount, err := withLedger(ctx, h.Env, identity.GetActor(ctx).OrgID, request.PeriodStart, func(l ledger) (int, error) {
+	memberCount, err := runWithLedger(ctx, h.Env, identity.GetActor(ctx).OrgID, request.PeriodStart, func(l ledger) (int, error) {
 		return l.sendReminder(ctx, h.Env)
 	})
 	return api.SendPayrollReminder200JSONResponse{MemberCount: memberCount}, err
@@ -44,7 +44,7 @@ func (h Handler) SendPayrollReminder(ctx context.Context, request api.SendPayrol
 
 // CheckPayrollExport implements GET /payroll/{periodStart}/export-check.
 func (h Handler) CheckPayrollExport(ctx context.Context, request api.CheckPayrollExportRequestObject) (api.CheckPayrollExportResponseObject, error) {
-	check, err := withLedger(ctx, h.Env, identity.GetActor(ctx).OrgID, request.PeriodStart, func(l ledger) (api.PayrollExportCheck, error) {
+	check, err := runWithLedger(ctx, h.Env, identity.GetActor(ctx).OrgID, request.PeriodStart, func(l ledger) (api.PayrollExportCheck, error) {
 		return l.checkExport(ctx, request.Params.Format)
 	})
 	return api.CheckPayrollExport200JSONResponse(check), err

@@ -19,10 +19,7 @@ import (
 	"arrivo/internal/timesheet"
 )
 
-const (
-	maxAttemptCount          = 5
-	serializationFailureCode = "40001"
-)
+const serializationFailureCode = "40001"
 
 // ledger is one pay period's payroll as it stands at now, read through one database snapshot.
 type ledger struct {
@@ -32,22 +29,23 @@ type ledger struct {
 	now    time.Time
 }
 
-// withLedger runs work in a transaction on the period that starts on periodStart. When a concurrent transaction has
-// written the same payroll rows first, it runs work again on a new snapshot.
-func withLedger[T any](
-	ctx context.Context, env *app.Environment, orgID uuid.UUID, periodStart calendar.Date, work func(ledger) (T, error),
+// runWithLedger runs operation in a transaction on the period that starts on periodStart. When a concurrent transaction has
+// written the same payroll rows first, it runs operation again on a new snapshot. Each conflict means that another request
+// has committed, so the attempts need no limit besides ctx.
+func runWithLedger[T any](
+	ctx context.Context, env *app.Environment, orgID uuid.UUID, periodStart calendar.Date, operation func(ledger) (T, error),
 ) (T, error) {
 	now := env.Now()
-	for attempt := 1; ; attempt++ {
+	for {
 		var result T
 		err := pgx.BeginTxFunc(ctx, env.Pool, timesheet.SnapshotOptions, func(tx pgx.Tx) error {
 			opened, err := openLedger(ctx, tx, orgID, periodStart, now)
 			if err == nil {
-				result, err = work(opened)
+				result, err = operation(opened)
 			}
 			return err
 		})
-		if attempt == maxAttemptCount || !isWriteConflict(err) {
+		if !isWriteConflict(err) {
 			return result, err
 		}
 	}

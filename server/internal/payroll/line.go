@@ -20,7 +20,7 @@ type line struct {
 	payrollID   string
 	worked      overtime.Split
 	adjustments []adjustment
-	timeOff     api.PayrollTimeOff
+	timeOff     timeOffSplit
 	confirmedAt *time.Time
 
 	// The remaining fields are the member's present values, also in a closed period.
@@ -40,7 +40,16 @@ type worker struct {
 func (l line) sumAdjustments() overtime.Split {
 	var total overtime.Split
 	for _, adjustment := range l.adjustments {
-		total = total.Add(adjustment.Split)
+		total = total.Add(adjustment.worked)
+	}
+	return total
+}
+
+// sumTimeOff returns the period's time off plus the late changes to that of closed periods.
+func (l line) sumTimeOff() timeOffSplit {
+	total := l.timeOff
+	for _, adjustment := range l.adjustments {
+		total = total.add(adjustment.timeOff)
 	}
 	return total
 }
@@ -69,7 +78,7 @@ func (l ledger) listLines(ctx context.Context) ([]line, error) {
 }
 
 // computeLines returns a line for each active member who joined before the period's end, and for anyone else who has
-// entries, adjustments or issues in it.
+// entries, time off, adjustments or issues in it.
 func (l ledger) computeLines(ctx context.Context, issues issuesByMember) ([]line, error) {
 	entries, err := l.period.ClassifyOrganization(ctx, l.tx, l.now)
 	if err != nil {
@@ -79,7 +88,7 @@ func (l ledger) computeLines(ctx context.Context, issues issuesByMember) ([]line
 	if err != nil {
 		return nil, err
 	}
-	timeOff, err := l.sumTimeOff(ctx)
+	timeOff, err := computeTimeOff(ctx, l.tx, l.period)
 	if err != nil {
 		return nil, err
 	}
@@ -90,9 +99,8 @@ func (l ledger) computeLines(ctx context.Context, issues issuesByMember) ([]line
 	periodEndsAt := calendar.GetDayStart(l.period.End.AddDays(1), l.org.Location)
 	lines := make([]line, 0, len(rows))
 	for _, row := range rows {
-		_, hasTimeOff := timeOff[row.ID]
-		isExpected := api.MemberStatus(row.Status) == api.MemberStatusActive && (row.CreatedAt.Before(periodEndsAt) || hasTimeOff)
-		if !isExpected && entries[row.ID] == nil && adjustments[row.ID] == nil && issues[row.ID] == nil {
+		isExpected := api.MemberStatus(row.Status) == api.MemberStatusActive && row.CreatedAt.Before(periodEndsAt)
+		if !isExpected && entries[row.ID] == nil && timeOff[row.ID].isZero() && adjustments[row.ID] == nil && issues[row.ID] == nil {
 			continue
 		}
 		lines = append(lines, line{
@@ -132,7 +140,7 @@ func (l ledger) readClosedLines(ctx context.Context, issues issuesByMember) ([]l
 				RegularMinutes: stored.RegularMinutes, OvertimeMinutes: stored.OvertimeMinutes, DoubleTimeMinutes: stored.DoubleTimeMinutes,
 			},
 			adjustments: adjustments[stored.MemberID],
-			timeOff: api.PayrollTimeOff{
+			timeOff: timeOffSplit{
 				VacationMinutes: stored.VacationMinutes,
 				SickMinutes:     stored.SickMinutes,
 				UnpaidMinutes:   stored.UnpaidTimeOffMinutes,

@@ -18,8 +18,11 @@ INSERT INTO payroll_members (
 VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12);
 
 -- name: InsertPayrollAdjustments :copyfrom
-INSERT INTO payroll_adjustments (period_id, source_period_id, member_id, regular_minutes, overtime_minutes, double_time_minutes)
-VALUES ($1, $2, $3, $4, $5, $6);
+INSERT INTO payroll_adjustments (
+    period_id, source_period_id, member_id, regular_minutes, overtime_minutes, double_time_minutes,
+    vacation_minutes, sick_minutes, unpaid_time_off_minutes, other_time_off_minutes
+)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10);
 
 -- name: InsertPayrollEntries :exec
 INSERT INTO payroll_entries (
@@ -43,13 +46,13 @@ WHERE change.org_id = @org_id AND change.work_date <= sqlc.arg(period_end)::date
 SELECT period_end FROM payroll_periods WHERE org_id = @org_id AND period_end < @before_date ORDER BY period_end DESC LIMIT 1;
 
 -- name: ListChangedClosedPeriods :many
--- A change also affects a period that starts up to 7 days later, through the overtime of a week that straddles both.
+-- A change also affects a period that starts up to 8 days later, through the overtime of a week that straddles both.
 -- A period has at most 31 days, which bounds the index scan.
 SELECT sqlc.embed(payroll_periods), array_agg(DISTINCT change.member_id)::uuid[] AS member_ids
 FROM work_date_changes change
 JOIN payroll_periods ON payroll_periods.org_id = change.org_id
     AND payroll_periods.period_end BETWEEN change.work_date AND change.work_date + 38
-    AND payroll_periods.period_start <= change.work_date + 7
+    AND payroll_periods.period_start <= change.work_date + 8
 WHERE change.org_id = @org_id AND change.work_date <= sqlc.arg(latest_period_end)::date
     AND payroll_periods.period_end <= sqlc.arg(latest_period_end)::date
 GROUP BY payroll_periods.id
@@ -57,11 +60,13 @@ ORDER BY payroll_periods.period_start;
 
 -- name: ListPaidMinutes :many
 -- The members' totals at the close of a period, and each adjustment to that period since.
-SELECT snapshot.member_id, snapshot.regular_minutes, snapshot.overtime_minutes, snapshot.double_time_minutes
+SELECT snapshot.member_id, snapshot.regular_minutes, snapshot.overtime_minutes, snapshot.double_time_minutes,
+    snapshot.vacation_minutes, snapshot.sick_minutes, snapshot.unpaid_time_off_minutes, snapshot.other_time_off_minutes
 FROM payroll_members snapshot
 WHERE snapshot.period_id = @period_id AND snapshot.member_id = ANY(sqlc.arg(member_ids)::uuid[])
 UNION ALL
-SELECT adjustment.member_id, adjustment.regular_minutes, adjustment.overtime_minutes, adjustment.double_time_minutes
+SELECT adjustment.member_id, adjustment.regular_minutes, adjustment.overtime_minutes, adjustment.double_time_minutes,
+    adjustment.vacation_minutes, adjustment.sick_minutes, adjustment.unpaid_time_off_minutes, adjustment.other_time_off_minutes
 FROM payroll_adjustments adjustment
 WHERE adjustment.source_period_id = @period_id AND adjustment.member_id = ANY(sqlc.arg(member_ids)::uuid[]);
 

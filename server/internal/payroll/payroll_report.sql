@@ -61,3 +61,20 @@ SELECT sent_at FROM confirmation_reminders WHERE org_id = @org_id AND period_sta
 
 -- name: HasEntriesBetween :one
 SELECT EXISTS (SELECT FROM time_entries WHERE org_id = @org_id AND work_date BETWEEN @start_date AND @end_date AND state <> 'voided');
+
+-- name: FindSkippedWorkDate :one
+-- The earliest date with hours that lies in no closed period and has changed since a later period was last closed.
+-- An organization that has never closed a period has skipped none.
+SELECT change.work_date
+FROM work_date_changes change
+WHERE change.org_id = @org_id AND change.work_date < @before_date
+    AND EXISTS (SELECT FROM payroll_periods closed WHERE closed.org_id = @org_id)
+    AND NOT EXISTS (
+        SELECT FROM payroll_periods covering
+        WHERE covering.org_id = @org_id AND covering.period_end >= change.work_date AND covering.period_start <= change.work_date
+    )
+    AND EXISTS (
+        SELECT FROM time_entries entry WHERE entry.org_id = @org_id AND entry.work_date = change.work_date AND entry.worked_minutes > 0
+    )
+ORDER BY change.work_date
+LIMIT 1;

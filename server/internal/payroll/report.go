@@ -5,37 +5,13 @@ import (
 	"errors"
 	"fmt"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"arrivo/internal/api"
-	"arrivo/internal/app"
 	"arrivo/internal/calendar"
 	"arrivo/internal/db"
 	"arrivo/internal/member"
-	"arrivo/internal/organization"
-	"arrivo/internal/timesheet"
 )
-
-// findDuePeriod returns the period that a manager most likely has to work on.
-func findDuePeriod(ctx context.Context, env *app.Environment, orgID uuid.UUID) (calendar.Range, error) {
-	org, err := organization.Get(ctx, env.Pool, orgID)
-	if err != nil {
-		return calendar.Range{}, err
-	}
-	current := org.FindPeriod(org.GetDate(env.Now()))
-	previous, err := timesheet.LoadPeriod(ctx, env.Pool, org, org.FindPeriod(current.Start.AddDays(-1)))
-	if err != nil || previous.Closed != nil {
-		return current, err
-	}
-	hasEntries, err := db.New(env.Pool).HasEntriesBetween(ctx, db.HasEntriesBetweenParams{
-		OrgID: orgID, StartDate: previous.Start, EndDate: previous.End,
-	})
-	if hasEntries {
-		return previous.Range, nil
-	}
-	return current, err
-}
 
 func (l ledger) getReport(ctx context.Context) (api.PayrollReport, error) {
 	lines, err := l.listLines(ctx)
@@ -127,26 +103,29 @@ func (l line) toAPI() api.PayrollMember {
 		RegularMinutes:    l.worked.RegularMinutes,
 		OvertimeMinutes:   l.worked.OvertimeMinutes,
 		DoubleTimeMinutes: l.worked.DoubleTimeMinutes,
-		Adjustments:       make([]api.PayrollAdjustment, len(l.adjustments)),
+		Adjustments:       []api.PayrollAdjustment{},
 		ConfirmedAt:       l.confirmedAt,
 		Issues:            append([]api.PayrollIssue{}, l.issues...),
 	}
-	for index, adjustment := range l.adjustments {
-		result.Adjustments[index] = api.PayrollAdjustment{
+	for _, adjustment := range l.adjustments {
+		if adjustment.worked.IsZero() {
+			continue
+		}
+		result.Adjustments = append(result.Adjustments, api.PayrollAdjustment{
 			PeriodStart:       adjustment.sourceDates.Start,
 			PeriodEnd:         adjustment.sourceDates.End,
-			RegularMinutes:    adjustment.RegularMinutes,
-			OvertimeMinutes:   adjustment.OvertimeMinutes,
-			DoubleTimeMinutes: adjustment.DoubleTimeMinutes,
-		}
+			RegularMinutes:    adjustment.worked.RegularMinutes,
+			OvertimeMinutes:   adjustment.worked.OvertimeMinutes,
+			DoubleTimeMinutes: adjustment.worked.DoubleTimeMinutes,
+		})
 	}
 	if _, remainder := l.splitPayable(); !remainder.IsZero() {
 		result.Remainder = &api.PayrollRemainder{
 			RegularMinutes: remainder.RegularMinutes, OvertimeMinutes: remainder.OvertimeMinutes, DoubleTimeMinutes: remainder.DoubleTimeMinutes,
 		}
 	}
-	if l.timeOff != (api.PayrollTimeOff{}) {
-		result.TimeOff = new(l.timeOff)
+	if timeOff := l.sumTimeOff(); !timeOff.isZero() {
+		result.TimeOff = new(api.PayrollTimeOff(timeOff))
 	}
 	return result
 }

@@ -39,7 +39,7 @@ func (l ledger) writeSummary(ctx context.Context, output io.Writer) error {
 			confirmedAt = l.formatInstant(*line.confirmedAt)
 		}
 		record := []string{escapeText(line.payrollID), escapeText(line.displayName), escapeText(email)}
-		worked, adjusted, timeOff := line.worked, line.sumAdjustments(), line.timeOff
+		worked, adjusted, timeOff := line.worked, line.sumAdjustments(), line.sumTimeOff()
 		for _, minutes := range []int{
 			worked.RegularMinutes, worked.OvertimeMinutes, worked.DoubleTimeMinutes, worked.SumMinutes(),
 			adjusted.RegularMinutes, adjusted.OvertimeMinutes, adjusted.DoubleTimeMinutes,

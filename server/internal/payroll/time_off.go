@@ -3,57 +3,91 @@ package payroll
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
 	"arrivo/internal/api"
 	"arrivo/internal/db"
 	"arrivo/internal/schedule"
+	"arrivo/internal/timesheet"
 	"arrivo/internal/worktime"
 )
 
-// sumTimeOff returns the scheduled minutes that approved time off removed. It expands only the schedules of members
-// who have time off in the period.
-func (l ledger) sumTimeOff(ctx context.Context) (map[uuid.UUID]api.PayrollTimeOff, error) {
-	queries, totals := db.New(l.tx), map[uuid.UUID]api.PayrollTimeOff{}
+// timeOffSplit is a number of minutes by type of time off. In a difference between two splits, a type may be negative.
+type timeOffSplit api.PayrollTimeOff
+
+func newTimeOffSplit(timeOffType api.TimeOffType, minutes int) timeOffSplit {
+	switch timeOffType {
+	case api.TimeOffTypeVacation:
+		return timeOffSplit{VacationMinutes: minutes}
+	case api.TimeOffTypeSick:
+		return timeOffSplit{SickMinutes: minutes}
+	case api.TimeOffTypeUnpaid:
+		return timeOffSplit{UnpaidMinutes: minutes}
+	default:
+		return timeOffSplit{OtherMinutes: minutes}
+	}
+}
+
+func (s timeOffSplit) add(other timeOffSplit) timeOffSplit {
+	return timeOffSplit{
+		VacationMinutes: s.VacationMinutes + other.VacationMinutes,
+		SickMinutes:     s.SickMinutes + other.SickMinutes,
+		UnpaidMinutes:   s.UnpaidMinutes + other.UnpaidMinutes,
+		OtherMinutes:    s.OtherMinutes + other.OtherMinutes,
+	}
+}
+
+func (s timeOffSplit) sub(other timeOffSplit) timeOffSplit {
+	return timeOffSplit{
+		VacationMinutes: s.VacationMinutes - other.VacationMinutes,
+		SickMinutes:     s.SickMinutes - other.SickMinutes,
+		UnpaidMinutes:   s.UnpaidMinutes - other.UnpaidMinutes,
+		OtherMinutes:    s.OtherMinutes - other.OtherMinutes,
+	}
+}
+
+func (s timeOffSplit) isZero() bool { return s == timeOffSplit{} }
+
+// computeTimeOff returns, by member, the scheduled minutes in period that approved time off removed.
+// It expands only the schedules of members who have time off in the period.
+func computeTimeOff(ctx context.Context, tx db.DBTX, period timesheet.Period) (map[uuid.UUID]timeOffSplit, error) {
+	queries := db.New(tx)
 	requests, err := queries.ListOrganizationApprovedTimeOff(ctx, db.ListOrganizationApprovedTimeOffParams{
-		OrgID: l.org.ID, StartDate: l.period.Start, EndDate: l.period.End,
+		OrgID: period.OrgID, StartDate: period.Start, EndDate: period.End,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list approved time off: %w", err)
 	}
 	if len(requests) == 0 {
-		return totals, nil
+		return map[uuid.UUID]timeOffSplit{}, nil
 	}
 	memberIDs := make([]uuid.UUID, len(requests))
 	for index, request := range requests {
 		memberIDs[index] = request.MemberID
 	}
 	days, err := queries.ListScheduleDaysOfMembers(ctx, db.ListScheduleDaysOfMembersParams{
-		MemberIds: memberIDs, StartDate: l.period.Start, EndDate: l.period.End,
+		MemberIds: memberIDs, StartDate: period.Start, EndDate: period.End,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list schedules of members with time off: %w", err)
 	}
-	for _, shift := range schedule.ExpandShifts(days, requests, l.period.Range, l.org.Location) {
-		if shift.TimeOffType != "" {
-			minutes := worktime.CountMinutes(shift.Start, shift.End)
-			totals[shift.MemberID] = addTimeOff(totals[shift.MemberID], api.TimeOffType(shift.TimeOffType), minutes)
-		}
-	}
-	return totals, nil
+	return sumRemovedShifts(schedule.ExpandShifts(days, requests, period.Range, period.Policy.Location)), nil
 }
 
-func addTimeOff(total api.PayrollTimeOff, timeOffType api.TimeOffType, minutes int) api.PayrollTimeOff {
-	switch timeOffType {
-	case api.TimeOffTypeVacation:
-		total.VacationMinutes += minutes
-	case api.TimeOffTypeSick:
-		total.SickMinutes += minutes
-	case api.TimeOffTypeUnpaid:
-		total.UnpaidMinutes += minutes
-	case api.TimeOffTypeOther:
-		total.OtherMinutes += minutes
+// sumRemovedShifts expects shifts ordered by start. An overnight shift can overlap the next date's, and those minutes count once.
+func sumRemovedShifts(shifts []schedule.Shift) map[uuid.UUID]timeOffSplit {
+	totals, latestEnds := map[uuid.UUID]timeOffSplit{}, map[uuid.UUID]time.Time{}
+	for _, shift := range shifts {
+		start := shift.Start
+		if latestEnd := latestEnds[shift.MemberID]; latestEnd.After(start) {
+			start = latestEnd
+		}
+		if shift.TimeOffType != "" && shift.End.After(start) {
+			removed := newTimeOffSplit(api.TimeOffType(shift.TimeOffType), worktime.CountMinutes(start, shift.End))
+			totals[shift.MemberID], latestEnds[shift.MemberID] = totals[shift.MemberID].add(removed), shift.End
+		}
 	}
-	return total
+	return totals
 }

@@ -20,23 +20,31 @@ var missingEarningCodeDefects = [payTypeCount]api.PayrollSettingDefect{
 }
 
 // checkWorkers returns the lines that the file can hold, and the defects of the members whose hours it cannot.
-// A member with nothing to pay is left out when their values are incomplete, and blocks nothing.
+// A member with nothing to pay is left out when their values are incomplete. They are named only when they share the
+// payroll id of a member who is paid, because either id may be the wrong one.
 func (v vendorLayout) checkWorkers(lines []line) (validLines []line, defects []api.PayrollMemberDefect) {
-	lineCountsByPayrollID := map[string]int{}
+	lineCountsByPayrollID, isPaidByPayrollID := map[string]int{}, map[string]bool{}
 	for _, line := range lines {
 		lineCountsByPayrollID[line.worker.payrollID]++
+		if line.hasPay() {
+			isPaidByPayrollID[line.worker.payrollID] = true
+		}
 	}
 	defects = []api.PayrollMemberDefect{}
 	for _, line := range lines {
 		codes := v.checkWorker(line.worker, lineCountsByPayrollID[line.worker.payrollID] > 1)
+		sharesPaidID := slices.Contains(codes, api.PayrollMemberDefectCodePayrollIDDuplicate) && isPaidByPayrollID[line.worker.payrollID]
 		if len(codes) == 0 {
 			validLines = append(validLines, line)
-		} else if !line.worked.IsZero() || !line.sumAdjustments().IsZero() {
+		} else if line.hasPay() || sharesPaidID {
 			defects = append(defects, api.PayrollMemberDefect{MemberID: line.memberID, DisplayName: line.displayName, Codes: codes})
 		}
 	}
 	return validLines, defects
 }
+
+// hasPay reports whether the line has hours or an adjustment of any pay type.
+func (l line) hasPay() bool { return !l.worked.IsZero() || !l.sumAdjustments().IsZero() }
 
 func (v vendorLayout) checkWorker(worker worker, isPayrollIDShared bool) []api.PayrollMemberDefectCode {
 	var codes []api.PayrollMemberDefectCode

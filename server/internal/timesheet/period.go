@@ -80,9 +80,9 @@ func NewClosedPeriod(row db.PayrollPeriod) (Period, error) {
 }
 
 // getLookbackRange returns the work dates whose entries affect the period's overtime: back to the start of its first week,
-// and one more day for a shift that runs overnight into that week.
+// and two more days for a shift that runs overnight into that week. An entry of 24 hours can span all of a 23-hour day.
 func (p Period) getLookbackRange() calendar.Range {
-	return calendar.Range{Start: calendar.FindWeek(p.Start, p.Policy.WeekStartDay).Start.AddDays(-1), End: p.End}
+	return calendar.Range{Start: calendar.FindWeek(p.Start, p.Policy.WeekStartDay).Start.AddDays(-2), End: p.End}
 }
 
 // getStartBounds returns instants that enclose the start of every entry of those work dates, in any time zone.
