@@ -6,6 +6,7 @@ import { useColors } from '@/lib/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -17,6 +18,7 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message?: string }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View role="alert" className="flex-row gap-1.5">

@@ -5,6 +5,7 @@ import { getToneColors, useColors, type Tone } from '@/lib/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle',
@@ -28,6 +29,7 @@ interface NoticeProps {
 export function Notice({ message, title, tone = 'info', icon, children }: NoticeProps) {
   const colors = useColors();
   const { text, fill } = getToneColors(tone);
+  useAnnouncement(tone === 'danger' ? message : undefined);
 
   return (
     <View

@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { Platform, RefreshControl, View } from 'react-native';
 
 import { useColors } from '@/lib/theme/useTheme';
+
+import { FormScrollView } from './FormScrollView';
 
 export interface ScreenList<Item> {
   items: readonly Item[];
@@ -43,6 +45,8 @@ export function ScreenBody<Item>({ children, list, onRefresh, top, ...layout }: 
 
   const scrollProps = {
     keyboardShouldPersistTaps: 'handled',
+    // An iOS number pad or multiline field has no key that closes the keyboard. Android has its back button.
+    keyboardDismissMode: Platform.OS === 'ios' ? 'on-drag' : 'none',
     contentContainerStyle: { paddingBottom: 16 + layout.bottomInset },
     refreshControl: onRefresh && (
       <RefreshControl
@@ -67,7 +71,7 @@ export function ScreenBody<Item>({ children, list, onRefresh, top, ...layout }: 
     </>
   );
 
-  if (!list) return <ScrollView {...scrollProps}>{content}</ScrollView>;
+  if (!list) return <FormScrollView {...scrollProps}>{content}</FormScrollView>;
   return (
     <FlashList
       {...scrollProps}

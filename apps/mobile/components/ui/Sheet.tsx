@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getText } from '@/lib/i18n';
 import { IsOnHeaderContext } from '@/lib/theme/useTheme';
 
 import { ColorVariables } from './ColorVariables';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -45,9 +46,9 @@ export function Sheet({ title, onDismiss, children, footer }: SheetProps) {
                 </Text>
                 <IconButton icon="close" label={getText('ui.actions.close')} onPress={onDismiss} />
               </View>
-              <ScrollView keyboardShouldPersistTaps="handled">
+              <FormScrollView keyboardShouldPersistTaps="handled">
                 <View className="gap-3 px-4">{children}</View>
-              </ScrollView>
+              </FormScrollView>
               {footer ? <View className="gap-2 px-4 pt-3">{footer}</View> : null}
             </View>
           </KeyboardAvoidingView>

@@ -15,7 +15,7 @@ export function Slider({ label, value, min, max, step, onChange }: SliderProps) 
   const colors = useColors();
   return (
     <NativeSlider
-      aria-label={label}
+      accessibilityLabel={label}
       aria-valuemin={min}
       aria-valuemax={max}
       aria-valuenow={value}

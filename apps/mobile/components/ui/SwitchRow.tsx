@@ -21,7 +21,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           color={colors.accent}
           value={value}
           onValueChange={onChange}

@@ -5,34 +5,24 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
-import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Ionicons } from '@/components/ui/Icon';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { useSessionService, useSessionState } from '@/features/session/context';
-import { useAdapters } from '@/lib/adapters/context';
 
 import { useStackOptions } from './useStackOptions';
 
 const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold };
 
-void preventAutoHideAsync();
-
-/** Reads the stored session. A failed read is tried again in the foreground, and then goes to the error boundary. */
+/** Reads the stored session. A failed read goes to the error boundary, which offers a retry. */
 function useSessionLoading(): void {
-  const { appState } = useAdapters();
   const session = useSessionService();
   const [loadError, setLoadError] = useState<Error>();
 
-  useEffect(() => {
-    function loadSession() {
-      session.loadSession().catch((error: Error) => appState.isForeground() && setLoadError(error));
-    }
-    loadSession();
-    return appState.subscribe(loadSession);
-  }, [appState, session]);
+  useEffect(() => void session.loadSession().catch(setLoadError), [session]);
 
   if (loadError) throw loadError;
 }

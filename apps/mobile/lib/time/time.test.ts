@@ -24,6 +24,10 @@ test("names the zone when the phone's differs", () => {
   expect(createFormatter('America/Los_Angeles', NEW_YORK_PHONE).getZoneNote(0)).toBe('Los Angeles time');
 });
 
+test('still formats a time in a zone that the phone does not know', () => {
+  expect(createFormatter('Mars/Olympus_Mons', NEW_YORK_PHONE).formatTime(0)).toMatch(/^\d\d:\d\d$/);
+});
+
 test('names no zone when the offsets agree', () => {
   expect(createFormatter('America/Toronto', NEW_YORK_PHONE).getZoneNote('2027-02-01T12:00Z')).toBeUndefined();
 });

@@ -9,13 +9,39 @@ export interface WallClock {
   time: string;
 }
 
+/** Hermes on iOS accepts these zones only under their former names. */
+const FORMER_ZONE_NAMES: Partial<Record<string, string>> = {
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Ho_Chi_Minh': 'Asia/Saigon',
+  'Asia/Kathmandu': 'Asia/Katmandu',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+};
+
+/** Returns the name under which this phone knows `timeZone`, or undefined when its zone data lacks it. */
+function findSupportedName(timeZone: string): string | undefined {
+  return [timeZone, FORMER_ZONE_NAMES[timeZone] ?? timeZone].find((name) => {
+    try {
+      return Boolean(new Intl.DateTimeFormat('en-US', { timeZone: name }));
+    } catch {
+      return false;
+    }
+  });
+}
+
+export function isTimeZoneSupported(timeZone: string): boolean {
+  return findSupportedName(timeZone) !== undefined;
+}
+
 const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
 function getNumericFormat(timeZone: string): Intl.DateTimeFormat {
   const format =
     formatsByTimeZone.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      // An unknown zone falls back to the phone's own, because a throw here would stop all clocking.
+      timeZone: findSupportedName(timeZone),
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',
@@ -28,7 +54,9 @@ function getNumericFormat(timeZone: string): Intl.DateTimeFormat {
 }
 
 export function getWallClock(instant: Instant, timeZone: string): WallClock {
-  const [month, day, year, hour, minute] = getNumericFormat(timeZone).format(toEpochMs(instant)).match(/\d+/g) ?? [];
+  const numbers = getNumericFormat(timeZone).format(toEpochMs(instant)).match(/\d+/g) ?? [];
+  // iOS may ignore the 2-digit options.
+  const [month, day, year, hour, minute] = numbers.map((digits) => digits.padStart(2, '0'));
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 
