@@ -6,6 +6,8 @@ import (
 	"maps"
 	"net/http"
 
+	"github.com/jackc/pgx/v5/pgconn"
+
 	"arrivo/internal/database"
 	"arrivo/internal/problem"
 )
@@ -14,7 +16,7 @@ import (
 func (s *Server) writeError(w http.ResponseWriter, r *http.Request, err error) {
 	failure := classifyError(err)
 	if failure.Status >= http.StatusInternalServerError && r.Context().Err() == nil {
-		s.env.Logger.ErrorContext(r.Context(), "request failed", "route", r.Pattern, "error", err)
+		s.env.Logger.ErrorContext(r.Context(), "request failed", "route", r.Pattern, "status", failure.Status, "error", err)
 	}
 	body := map[string]any{
 		"status": failure.Status, "code": failure.Code, "title": http.StatusText(failure.Status), "detail": failure.Detail,
@@ -40,7 +42,7 @@ func classifyError(err error) *problem.Error {
 	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return problem.New(http.StatusRequestEntityTooLarge, "body_too_large", "the request body must be at most %d bytes", sizeError.Limit)
 	}
-	if database.IsUnavailable(err) {
+	if database.IsUnavailable(err) || errors.Is(err, pgconn.ErrConnClosed) {
 		return problem.New(http.StatusServiceUnavailable, "unavailable", "the database is unavailable; retry later")
 	}
 	return problem.New(http.StatusInternalServerError, "internal", "an internal error occurred")

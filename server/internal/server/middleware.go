@@ -1,13 +1,10 @@
 package server
 
 import (
-	"context"
 	"fmt"
 	"net/http"
 	"runtime/debug"
 	"time"
-
-	"github.com/riverqueue/river/rivertype"
 )
 
 type statusRecorder struct {
@@ -35,13 +32,6 @@ func (s *Server) recordRequests(next http.Handler) http.Handler {
 		s.metrics.RecordRequest(r.Pattern, recorder.status, duration)
 		s.env.Logger.InfoContext(r.Context(), "request", "route", r.Pattern, "status", recorder.status, "durationMs", duration.Milliseconds())
 	})
-}
-
-// recordJobAttempt is River worker middleware.
-func (s *Server) recordJobAttempt(ctx context.Context, job *rivertype.JobRow, work func(context.Context) error) error {
-	err := work(ctx)
-	s.metrics.RecordJobAttempt(job.Kind, err)
-	return err
 }
 
 func (s *Server) recoverPanics(next http.Handler) http.Handler {

@@ -11,7 +11,6 @@ import (
 	"github.com/getkin/kin-openapi/routers"
 
 	"arrivo/internal/api"
-	"arrivo/internal/problem"
 )
 
 const requestTimeout = 60 * time.Second
@@ -29,9 +28,7 @@ func (s *Server) newRouter() (http.Handler, error) {
 		return nil, fmt.Errorf("load OpenAPI spec: %w", err)
 	}
 	mux := guardedMux{ServeMux: http.NewServeMux(), server: s, spec: spec}
-	mux.ServeMux.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) {
-		s.writeError(w, r, problem.New(http.StatusNotFound, "route_not_found", "no operation has this method and path"))
-	})
+	s.registerUnknownRoute(mux.ServeMux)
 	mux.ServeMux.HandleFunc("GET /events", s.serveEvents)
 	strictHandler := api.NewStrictHandlerWithOptions(newFeatureHandlers(s.env), nil, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  s.writeDecodingError,

@@ -11,6 +11,8 @@ import (
 	"golang.org/x/sync/errgroup"
 )
 
+const shutdownTimeout = 20 * time.Second
+
 // Serve answers requests on listener and runs the background work until ctx is cancelled or either fails.
 // handler is the Server itself, or a handler that wraps it.
 func (s *Server) Serve(ctx context.Context, listener net.Listener, handler http.Handler) error {
@@ -22,6 +24,7 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener, handler http.
 	defer stopLiveUpdates()
 
 	group, ctx := errgroup.WithContext(ctx)
+	context.AfterFunc(ctx, func() { s.env.Logger.InfoContext(ctx, "shutting down") })
 	group.Go(func() error { return s.RunJobs(ctx) })
 	group.Go(func() error { return ServeUntilCancelled(ctx, listener, handler) })
 	return group.Wait()

@@ -2,7 +2,6 @@
 package server
 
 import (
-	"context"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -13,21 +12,12 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
-	"github.com/riverqueue/river/rivertype"
 
 	"arrivo/internal/app"
-	"arrivo/internal/jobs"
 	"arrivo/internal/live"
 	"arrivo/internal/mail"
 	"arrivo/internal/metrics"
 	"arrivo/internal/push"
-)
-
-const (
-	maxJobWorkers   = 4
-	shutdownTimeout = 20 * time.Second
-	// jobRescueDelay is how long the job of a killed replica stays `running`. River's default of an hour would delay its email.
-	jobRescueDelay = 5 * time.Minute
 )
 
 // Dependencies is the outside world. Production passes real implementations; dev entries and tests pass stand-ins.
@@ -94,27 +84,3 @@ func (s *Server) NewMetricsHandler() http.Handler { return s.metrics.NewHandler(
 
 // ServeHTTP implements http.Handler.
 func (s *Server) ServeHTTP(w http.ResponseWriter, r *http.Request) { s.handler.ServeHTTP(w, r) }
-
-// RunJobs works River jobs until ctx is cancelled, and then waits for the running ones.
-func (s *Server) RunJobs(ctx context.Context) error {
-	registry := &jobs.Registry{Workers: river.NewWorkers()}
-	registerFeatureJobs(registry, s.env)
-	client, err := river.NewClient(riverpgxv5.New(s.env.Pool), &river.Config{
-		Logger:               s.env.Logger,
-		Middleware:           []rivertype.Middleware{river.WorkerMiddlewareFunc(s.recordJobAttempt), river.WorkerMiddlewareFunc(s.publishJobChanges)},
-		PeriodicJobs:         registry.PeriodicJobs,
-		Queues:               map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxJobWorkers}},
-		RescueStuckJobsAfter: jobRescueDelay,
-		Workers:              registry.Workers,
-	})
-	if err != nil {
-		return fmt.Errorf("create River client: %w", err)
-	}
-	if err := client.Start(context.WithoutCancel(ctx)); err != nil {
-		return fmt.Errorf("start River client: %w", err)
-	}
-	<-ctx.Done()
-	stopContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
-	defer cancel()
-	return client.Stop(stopContext)
-}

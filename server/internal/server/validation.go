@@ -29,7 +29,7 @@ func validateRequest(w http.ResponseWriter, r *http.Request, route *routers.Rout
 	if isUpload {
 		r.Body = http.MaxBytesReader(w, r.Body, maxUploadBodyBytes)
 	} else if requestBody != nil {
-		if err := bufferJSONBody(w, r); err != nil {
+		if err := bufferJSONBody(w, r, requestBody.Value.Content.Get("application/json").Schema); err != nil {
 			return err
 		}
 	}
@@ -58,8 +58,8 @@ func validateRequest(w http.ResponseWriter, r *http.Request, route *routers.Rout
 	return nil
 }
 
-// bufferJSONBody enforces the size limit, and refuses NUL, which PostgreSQL cannot store in text.
-func bufferJSONBody(w http.ResponseWriter, r *http.Request) error {
+// bufferJSONBody reads the body within its size limit, and applies checkJSONBody.
+func bufferJSONBody(w http.ResponseWriter, r *http.Request, schema *openapi3.SchemaRef) error {
 	body, err := io.ReadAll(http.MaxBytesReader(w, r.Body, maxJSONBodyBytes))
 	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
 		return err
@@ -67,9 +67,8 @@ func bufferJSONBody(w http.ResponseWriter, r *http.Request) error {
 	if err != nil {
 		return problem.New(http.StatusRequestTimeout, "body_incomplete", "the request body did not arrive in full")
 	}
-	withoutEscapedBackslashes := bytes.ReplaceAll(body, []byte(`\\`), nil)
-	if bytes.Contains(withoutEscapedBackslashes, []byte(`\u0000`)) {
-		return problem.New(http.StatusBadRequest, "invalid_character", "the request body must not contain NUL characters")
+	if err := checkJSONBody(body, schema); err != nil {
+		return err
 	}
 	r.Body = io.NopCloser(bytes.NewReader(body))
 	return nil
