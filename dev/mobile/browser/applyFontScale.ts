@@ -3,12 +3,15 @@ import { Dimensions } from 'react-native';
 /** Icons, decorations and tab labels set `allowFontScaling={false}`, which leaves no trace in the DOM. */
 const FIXED_SIZE_SELECTOR = '[aria-hidden=true], [role=tab][aria-label]';
 
+/** The `important` priority marks a value as scaled. React drops it when it writes a new value. */
 function scaleText(element: HTMLElement, fontScale: number): void {
-  const { fontSize, lineHeight } = element.style;
-  const isFixedSize = element.closest(FIXED_SIZE_SELECTOR) !== null;
-  if (isFixedSize || !fontSize.endsWith('px') || element.style.getPropertyPriority('font-size') === 'important') return;
-  element.style.setProperty('font-size', `${parseFloat(fontSize) * fontScale}px`, 'important');
-  if (lineHeight) element.style.setProperty('line-height', `${parseFloat(lineHeight) * fontScale}px`, 'important');
+  if (element.closest(FIXED_SIZE_SELECTOR)) return;
+  for (const property of ['font-size', 'line-height']) {
+    const value = element.style.getPropertyValue(property);
+    if (value.endsWith('px') && !element.style.getPropertyPriority(property)) {
+      element.style.setProperty(property, `${parseFloat(value) * fontScale}px`, 'important');
+    }
+  }
 }
 
 /** Stands in for the phone's text size setting, which react-native-web does not have. */
