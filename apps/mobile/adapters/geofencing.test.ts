@@ -39,8 +39,8 @@ test('ignores the exit that iOS reports for an unknown state', async () => {
   expect(await deliverTask({ eventType: GeofencingEventType.Exit, region })).toEqual([]);
 });
 
-test.each([[{}], [null]])('ignores an error event whose data is %p', async (data) => {
-  expect(await deliverTask(data, { code: 1, message: 'denied' })).toEqual([]);
+test.each([[{}], [null]])('calls the handler without an event for an error whose data is %p', async (data) => {
+  expect(await deliverTask(data, { code: 1, message: 'denied' })).toStrictEqual([undefined]);
 });
 
 test('registers regions with the default notification flags', async () => {

@@ -46,7 +46,8 @@ async function replayRegionStates(): Promise<void> {
 export const geofencing: GeofencingAdapter = {
   defineRegionHandler(handler) {
     defineTask<GeofenceTaskData | null>(GEOFENCE_TASK_NAME, async ({ data, error }) => {
-      const event = error || !data ? undefined : convertEvent(data);
+      if (error) return handler(undefined);
+      const event = data && convertEvent(data);
       if (event) await handler(event);
     });
     // The replay fails when the permission was withdrawn, and then there is no event to recover.

@@ -31,7 +31,7 @@ export class FakeLocationAdapter implements LocationAdapter {
   };
   positionReadCount = 0;
   readonly changes = new Emitter();
-  private handler?: (event: RegionEvent) => Promise<void>;
+  private handler?: (event: RegionEvent | undefined) => Promise<void>;
   private readonly deliveries = new Set<Promise<void>>();
 
   constructor(private readonly clock: ClockAdapter) {}
@@ -50,7 +50,7 @@ export class FakeLocationAdapter implements LocationAdapter {
 
   openLocationSettings = async (): Promise<void> => {};
 
-  defineRegionHandler = (handler: (event: RegionEvent) => Promise<void>): void => {
+  defineRegionHandler = (handler: (event: RegionEvent | undefined) => Promise<void>): void => {
     this.handler = handler;
     this.replayRegions();
   };
@@ -93,8 +93,8 @@ export class FakeLocationAdapter implements LocationAdapter {
     while (this.deliveries.size > 0) await Promise.all(this.deliveries);
   }
 
-  /** Delivers an event after the current call stack, whatever the phone's position. */
-  deliverEvent(event: RegionEvent): void {
+  /** Delivers an event after the current call stack, whatever the phone's position. Undefined is an error event. */
+  deliverEvent(event: RegionEvent | undefined): void {
     const delivery: Promise<void> = Promise.resolve()
       .then(() => this.handler?.(event))
       .finally(() => this.deliveries.delete(delivery));

@@ -122,6 +122,19 @@ describe('regions', () => {
     expect(device.getShift().status).toBe('onShift');
   });
 
+  test('are registered again when location services went off and on while the app was closed', async () => {
+    const device = await createSignedInDevice();
+    device.location.setStatus({ areServicesEnabled: false });
+    device.location.deliverEvent(undefined);
+    await device.moveTo(DEPOT);
+    device.location.setStatus({ areServicesEnabled: true });
+
+    await device.standIns.backgroundTask.runTask();
+    await device.location.waitUntilIdle();
+
+    expect(device.getShift().status).toBe('onShift');
+  });
+
   test('are the open entry’s site, the scheduled site and the 16 nearest to the last clock-in', async () => {
     const sites = Array.from({ length: 25 }, (_, index) => ({
       ...DEPOT,
@@ -272,4 +285,16 @@ test('a tapped push opens the inbox', async () => {
   await device.openApp();
 
   expect(device.state.pendingRoute).toBe('/inbox');
+});
+
+test('a background task whose registration failed is registered at the next wake', async () => {
+  const device = await createSignedInDevice();
+  const { backgroundTask } = device.standIns;
+  backgroundTask.isRegistered = false;
+  jest.spyOn(backgroundTask, 'register').mockRejectedValueOnce(new Error('the task service has no context'));
+  await device.restartProcess();
+
+  await device.openApp();
+
+  expect(backgroundTask.isRegistered).toBe(true);
 });

@@ -36,8 +36,11 @@ export interface LocationAdapter {
   /** Opens the closest thing that the OS has to the system-wide location switch. */
   openLocationSettings(): Promise<void>;
 
-  /** Must be called synchronously at process start. The OS may run several calls of `handler` at once. */
-  defineRegionHandler(handler: (event: RegionEvent) => Promise<void>): void;
+  /**
+   * Must be called synchronously at process start. The OS may run several calls of `handler` at once.
+   * `event` is undefined when the OS reports that monitoring failed.
+   */
+  defineRegionHandler(handler: (event: RegionEvent | undefined) => Promise<void>): void;
   /** Replaces the registered set. `regions` must not be empty. Rejects without the `always` permission. */
   registerRegions(regions: Region[]): Promise<void>;
   /** Does nothing when no region is registered. */

@@ -30,8 +30,10 @@ export function connectWakeSources(runtime: ClockRuntime, { adapters, session }:
     await runtime.handleWake({ type: 'woke' });
   }
 
+  // An error is Android's only notice that it dropped the regions because location was switched off. The wake records
+  // that, so that the first one after location is on again registers them anew.
   location.defineRegionHandler((event) =>
-    runtime.handleWake({ type: 'regionStateReported', event }).catch(recordError),
+    runtime.handleWake(event ? { type: 'regionStateReported', event } : { type: 'woke' }).catch(recordError),
   );
   backgroundTask.defineHandler(async () => {
     await withTimeout(clock, refreshAndWake().catch(recordError), BACKGROUND_TASK_TIMEOUT_MS);

@@ -31,18 +31,23 @@ export function createMonitoring(adapters: ServiceAdapters, store: ClockStore) {
     const status = await location.getStatus().catch(crashReporter.recordError);
     if (status) await reconcileRegions(status).catch(crashReporter.recordError);
     await reconcileNotifications(!status || canRegisterRegions(status)).catch(crashReporter.recordError);
-    if (osSetup === 'signedIn') return;
-    osSetup = 'signedIn';
-    await backgroundTask.register().catch(crashReporter.recordError);
-    await notifications.cancel(SIGNED_OUT_NOTIFICATION.id).catch(crashReporter.recordError);
+    await applyOsSetup('signedIn', () => [backgroundTask.register(), notifications.cancel(SIGNED_OUT_NOTIFICATION.id)]);
   });
 
-  async function stopMonitoring(): Promise<void> {
-    if (osSetup === 'signedOut') return;
-    const calls = [location.unregisterRegions(), backgroundTask.unregister(), notifications.cancelAll()];
-    const failures = (await Promise.allSettled(calls)).filter((result) => result.status === 'rejected');
+  function stopMonitoring(): Promise<void> {
+    return applyOsSetup('signedOut', () => [
+      location.unregisterRegions(),
+      backgroundTask.unregister(),
+      notifications.cancelAll(),
+    ]);
+  }
+
+  /** Makes the calls unless all of them have succeeded for `setup` in this process. */
+  async function applyOsSetup(setup: typeof osSetup, startCalls: () => Promise<void>[]): Promise<void> {
+    if (osSetup === setup) return;
+    const failures = (await Promise.allSettled(startCalls())).filter((result) => result.status === 'rejected');
     failures.forEach(({ reason }) => crashReporter.recordError(reason));
-    osSetup = failures.length === 0 ? 'signedOut' : undefined;
+    osSetup = failures.length === 0 ? setup : undefined;
   }
 
   async function reconcileRegions(status: LocationStatus): Promise<void> {
