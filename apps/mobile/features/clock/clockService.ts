@@ -86,6 +86,7 @@ export function createClockService(dependencies: ClockDependencies) {
     acceptOffer: (offerId: string) => dispatchPunch({ type: 'offerAccepted', offerId }),
     dismissOffer: (offerId: string) => dispatch({ type: 'offerDismissed', offerId }),
     dismissFailedPunch: (punchId: string) => dispatch({ type: 'failedPunchDismissed', punchId }),
+    dismissLostPunches: () => dispatch({ type: 'lostPunchesDismissed' }),
     setKeepRegionsRegistered: (keepRegionsRegistered: boolean) => updatePreferences({ keepRegionsRegistered }),
     setRemindersEnabled: (areRemindersEnabled: boolean) => updatePreferences({ areRemindersEnabled }),
     markPermissionPromptsShown: () => updatePreferences({ hasShownPermissionPrompts: true }),

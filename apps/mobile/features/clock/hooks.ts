@@ -72,18 +72,20 @@ export function useFailedPunches(): FailedPunch[] {
   return useSelection(selectFailedPunches);
 }
 
+export function useHasLostPunches(): boolean {
+  return useMirror(({ state }) => state.hasLostPunches === true);
+}
+
 export interface SyncStatus {
   queuedCount: number;
-  isSyncing: boolean;
   hasLastSyncFailed: boolean;
   /** Undefined until the sites and windows have been fetched once. */
   lastSyncAt?: number;
 }
 
 export function useSyncStatus(): SyncStatus {
-  return useMirror(({ state, isSyncing, hasLastSyncFailed }) => ({
+  return useMirror(({ state, hasLastSyncFailed }) => ({
     queuedCount: state.queue.length,
-    isSyncing,
     hasLastSyncFailed,
     lastSyncAt: state.lastSyncAt,
   }));
@@ -130,9 +132,4 @@ export function useProjectedEntries(
     () => overlayQueuedPunches(state, serverEntries ?? [], { from, to }, now),
     [state, serverEntries, from, to, now],
   );
-}
-
-/** Returns the id that this install sends with its punches. It survives a sign-out. */
-export function useDeviceId(): string {
-  return useMirror(({ state }) => state.deviceId);
 }

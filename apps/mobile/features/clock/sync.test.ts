@@ -250,6 +250,22 @@ describe('a 401', () => {
   });
 });
 
+test.each([
+  ['the keychain has lost the token', (device: TestDevice) => device.standIns.secureStore.items.clear()],
+  ['the stored session is malformed', (device: TestDevice) => device.standIns.storage.items.set('session', '{')],
+])('sends the queue after a new sign-in when %s', async (_, damageSession) => {
+  const device = await createDeviceWithQueue();
+  damageSession(device);
+  await device.restartProcess();
+  await device.setOnline(true);
+  await device.openApp();
+  expect(device.state.isSignedIn).toBe(false);
+
+  await device.signIn();
+
+  expect(device.describeServerPunches()).toEqual(SHIFT_PUNCHES);
+});
+
 test('a reply that arrives after a sign-out is not stored', async () => {
   const device = await createSignedInDevice();
   device.server.route('get', '/me/shift-state', async () => {

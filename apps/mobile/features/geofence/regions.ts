@@ -4,7 +4,7 @@ import type { LocationStatus, Region } from '@/lib/adapters';
 import { measureDistanceM, type Point } from '@/lib/geo';
 
 /** iOS monitors 20 regions per app, and retries forever past that. */
-export const MAX_REGION_COUNT = 18;
+const MAX_REGION_COUNT = 18;
 
 /** Returns whether the app may register regions. Events also need `areServicesEnabled`. */
 export function canRegisterRegions({ permission, isPrecise }: LocationStatus): boolean {

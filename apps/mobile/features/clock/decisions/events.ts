@@ -22,6 +22,7 @@ export type MemberEvent =
   | { type: 'offerAccepted'; offerId: string }
   | { type: 'offerDismissed'; offerId: string }
   | { type: 'failedPunchDismissed'; punchId: string }
+  | { type: 'lostPunchesDismissed' }
   | { type: 'notificationTapped'; response: NotificationResponse; position?: Position }
   | { type: 'preferencesChanged'; changes: Partial<ClockPreferences> }
   | { type: 'siteFormPositionRequested' }

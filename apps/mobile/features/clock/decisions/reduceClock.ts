@@ -61,6 +61,8 @@ function applyEvent(state: ClockState, event: Exclude<ClockEvent, SessionEvent>,
       return dismissOffer(state, event.offerId, now);
     case 'failedPunchDismissed':
       return dismissFailedPunch(state, event.punchId, now);
+    case 'lostPunchesDismissed':
+      return { ...state, hasLostPunches: undefined };
     case 'notificationTapped':
       return handleNotificationResponse(state, event, context);
     case 'preferencesChanged':

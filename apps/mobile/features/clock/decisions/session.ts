@@ -11,6 +11,7 @@ export function startSession(state: ClockState, { member, organization }: Me): C
     ...createEmptyState(state.deviceId),
     isSignedIn: true,
     queue: isSameMember ? state.queue : [],
+    hasLostPunches: isSameMember || !state.owner ? state.hasLostPunches : undefined,
     owner: {
       memberId: member.id,
       displayName: member.displayName,
@@ -27,7 +28,8 @@ export function startSession(state: ClockState, { member, organization }: Me): C
 export function endSession(state: ClockState): ClockState {
   if (!state.isSignedIn) return state;
   const queue = listUnsentPunches(state).map(removeCoordinates);
-  return { ...createEmptyState(state.deviceId), queue, owner: queue.length > 0 ? state.owner : undefined };
+  const owner = queue.length > 0 ? state.owner : undefined;
+  return { ...createEmptyState(state.deviceId), queue, owner, hasLostPunches: state.hasLostPunches };
 }
 
 export function discardUnsentPunches(state: ClockState): ClockState {

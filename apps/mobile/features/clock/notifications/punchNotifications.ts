@@ -19,6 +19,7 @@ export function planPunchNotifications(state: ClockState, now: number): PlannedN
     planArrivalOffer(state),
     ...state.correctionOffers.map((offer) => planCorrectionOffer(state, offer)),
     planFailure(state),
+    planLostPunches(state),
   ].filter((notification) => notification !== undefined);
 }
 
@@ -117,5 +118,14 @@ function planFailure({ failedPunches, lastFailureAt }: ClockState): PlannedNotif
     categoryId: 'review',
     data: { subject: 'today', id: String(lastFailureAt) },
     createText: () => ({ title: getText('clock.failedPunch.title'), body: getText('clock.failedPunch.body') }),
+  };
+}
+
+function planLostPunches({ hasLostPunches }: ClockState): PlannedNotification | undefined {
+  if (!hasLostPunches) return undefined;
+  return {
+    id: 'lostPunches',
+    data: { subject: 'today', id: '' },
+    createText: () => ({ title: getText('clock.lostPunches.title'), body: getText('clock.lostPunches.body') }),
   };
 }

@@ -92,8 +92,7 @@ export function createClockRuntime({ adapters, api, session, onEntriesChanged }:
   const checkArrival = coalesceRuns(async (): Promise<ClockEffect[]> => {
     if (!store.getState().arrivalCheck) return [];
     // Time off may have been approved or the member removed since the last sync, and then no position may be read.
-    const refresh = punchSync.refreshSchedule(SCHEDULE_REFRESH_TIMEOUT_MS);
-    if ((await withTimeout(clock, refresh, SCHEDULE_REFRESH_TIMEOUT_MS)) === 'signedOut') return [];
+    await withTimeout(clock, punchSync.refreshSchedule(SCHEDULE_REFRESH_TIMEOUT_MS), SCHEDULE_REFRESH_TIMEOUT_MS);
     const { arrivalCheck } = (await store.commit({ type: 'arrivalReadStarted' })).state;
     const finished =
       arrivalCheck &&
@@ -140,5 +139,5 @@ export function createClockRuntime({ adapters, api, session, onEntriesChanged }:
     cancelDeadlineTimer = clock.setTimer(wake, deadline - clock.now());
   }
 
-  return { store, monitoring, applySession, ensureLoaded, commit, handleTap, handleWake, sync };
+  return { store, monitoring, applySession, commit, handleTap, handleWake, sync };
 }

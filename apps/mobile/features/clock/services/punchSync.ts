@@ -30,7 +30,6 @@ export function createPunchSync({
   const runSync = coalesceRuns(async (): Promise<boolean> => {
     const memberId = getSignedInMemberId();
     if (memberId === undefined) return true;
-    store.mirror.setState({ isSyncing: true });
     const hasSucceeded = await syncMember(memberId).then(
       () => true,
       (error: unknown) => {
@@ -38,7 +37,7 @@ export function createPunchSync({
         return false;
       },
     );
-    store.mirror.setState({ isSyncing: false, hasLastSyncFailed: !hasSucceeded && getSignedInMemberId() === memberId });
+    store.mirror.setState({ hasLastSyncFailed: !hasSucceeded && getSignedInMemberId() === memberId });
     return hasSucceeded;
   });
 
@@ -106,16 +105,14 @@ export function createPunchSync({
   }
 
   /** Fetches the sites and windows without waiting for the queue. A failed request changes nothing. */
-  async function refreshSchedule(timeoutMs: number): Promise<'refreshed' | 'failed' | 'signedOut'> {
+  async function refreshSchedule(timeoutMs: number): Promise<void> {
     const memberId = getSignedInMemberId();
-    if (memberId === undefined) return 'signedOut';
+    if (memberId === undefined) return;
     try {
       const shiftState = await api.get('/me/shift-state', { timeoutMs });
       await store.commit({ type: 'scheduleReceived', memberId, shiftState });
-      return 'refreshed';
     } catch (error) {
       if (!(error instanceof ApiError)) crashReporter.recordError(error);
-      return error instanceof ApiError && error.code === 'unauthenticated' ? 'signedOut' : 'failed';
     }
   }
 

@@ -83,6 +83,8 @@ export const clockStateSchema = z.object({
   queue: z.array(punchSchema),
   failedPunches: z.array(failedPunchSchema),
   lastFailureAt: z.number().optional(),
+  /** True from a recovery that could not keep every punch until the member dismisses the notice. */
+  hasLostPunches: z.boolean().optional(),
 
   undoWindowMin: z.number(),
   maxPaidBreakMinutes: z.number(),

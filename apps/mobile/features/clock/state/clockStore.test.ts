@@ -27,7 +27,7 @@ describe('the stored value', () => {
     expect(state).toMatchObject({ queue: firstFormat.queue, sites: [], entries: [] });
   });
 
-  test('is not overwritten when it cannot be parsed', async () => {
+  test('is not overwritten when a later version wrote it', async () => {
     const device = await createSignedInDevice();
     await restartWithStoredText(device, '{"version":2}');
 
@@ -68,6 +68,68 @@ describe('the stored value', () => {
 
     expect(message).toContain('can’t hold more unsent punches');
     expect(device.standIns.storage.items.get('clock')?.length).toBeLessThan(1_800_000);
+  });
+});
+
+describe('a malformed stored value', () => {
+  const LOST_PUNCHES_TITLE = 'Please check your hours';
+
+  async function createDeviceWithQueuedPunch(): Promise<TestDevice> {
+    const device = await createSignedInDevice();
+    await device.setOnline(false);
+    await device.act((clock) => clock.clockIn());
+    return device;
+  }
+
+  test('keeps its punches without a notice when only another field is invalid', async () => {
+    const device = await createDeviceWithQueuedPunch();
+    await restartWithStoredText(device, JSON.stringify({ ...device.state, positionLog: [{ at: null }] }));
+
+    await device.openApp();
+    await device.setOnline(true);
+
+    expect(device.describeServerPunches()).toEqual(['in manual 07:55']);
+    expect(device.listShownTitles()).not.toContain(LOST_PUNCHES_TITLE);
+  });
+
+  test('keeps the valid punches and tells the member about an invalid one', async () => {
+    const device = await createDeviceWithQueuedPunch();
+    const { queue } = device.state;
+    await restartWithStoredText(device, JSON.stringify({ ...device.state, queue: [...queue, { kind: 'out' }] }));
+
+    await device.openApp();
+
+    expect(device.state.queue).toEqual(queue);
+    expect(device.listShownTitles()).toContain(LOST_PUNCHES_TITLE);
+  });
+
+  test('never sends punches whose owner is unknown', async () => {
+    const device = await createDeviceWithQueuedPunch();
+    await restartWithStoredText(device, JSON.stringify({ ...device.state, owner: 7 }));
+
+    await device.openApp();
+
+    expect(device.state).toMatchObject({ queue: [], hasLostPunches: true });
+  });
+
+  test('does not block a punch when it is not JSON', async () => {
+    const device = await createSignedInDevice();
+    await restartWithStoredText(device, '{"vers');
+
+    await device.act((clock) => clock.clockIn());
+
+    expect(device.getShift().status).toBe('onShift');
+  });
+
+  test('is reported until the member dismisses the notice', async () => {
+    const device = await createSignedInDevice();
+    await restartWithStoredText(device, '{"vers');
+    await device.openApp();
+    expect(device.listShownTitles()).toContain(LOST_PUNCHES_TITLE);
+
+    await device.act((clock) => clock.dismissLostPunches());
+
+    expect(device.listShownTitles()).not.toContain(LOST_PUNCHES_TITLE);
   });
 });
 

@@ -22,6 +22,10 @@ export const clock = {
     body: 'You were clocked out when you left, and came back in time for a paid break. Tap to ask for those minutes.',
   },
   failedPunch: { title: 'A punch wasn’t recorded', body: 'Tap to check your hours and ask for a correction.' },
+  lostPunches: {
+    title: 'Please check your hours',
+    body: 'Arrivo’s data on this phone was damaged. Punches that weren’t sent yet may be missing.',
+  },
   turnOnReminder: { title: 'Your shift starts at %{time}', body: 'Tap to turn on automatic clock-in.' },
   clockInReminder: { title: 'You’re not clocked in', body: 'Your shift started at %{time}. Are you at work?' },
   clockOutReminder: { title: 'You’re still clocked in', body: 'Your shift ended at %{time}. Tap if you’ve finished.' },

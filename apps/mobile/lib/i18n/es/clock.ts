@@ -30,6 +30,10 @@ export const clock: typeof english = {
     body: 'Se marcó tu salida al irte y volviste a tiempo para un descanso pagado. Toca para pedir esos minutos.',
   },
   failedPunch: { title: 'Una marcación no se registró', body: 'Toca para revisar tus horas y pedir una corrección.' },
+  lostPunches: {
+    title: 'Revisa tus horas',
+    body: 'Los datos de Arrivo en este teléfono se dañaron. Pueden faltar marcaciones que aún no se habían enviado.',
+  },
   turnOnReminder: { title: 'Tu turno empieza pronto: %{time}', body: 'Toca para activar la entrada automática.' },
   clockInReminder: { title: 'No has marcado entrada', body: 'Tu turno ya empezó (%{time}). ¿Estás en el trabajo?' },
   clockOutReminder: { title: 'No has marcado salida', body: 'Tu turno ya terminó (%{time}). Toca si ya acabaste.' },
