@@ -2,9 +2,7 @@ package payroll_test
 
 import (
 	"fmt"
-	"math"
 	"math/rand/v2"
-	"strconv"
 	"testing"
 	"time"
 
@@ -81,16 +79,11 @@ func (h history) getHoursSplit(periodStart string) overtime.Split {
 	return overtime.Split{RegularMinutes: hours.RegularMinutes, OvertimeMinutes: hours.OvertimeMinutes, DoubleTimeMinutes: hours.DoubleTimeMinutes}
 }
 
-// sumExportedMinutes returns the staff member's hours and adjustments in a summary export. Two decimals identify a whole minute.
+// sumExportedMinutes returns the staff member's hours and adjustments in a summary export.
 func (h history) sumExportedMinutes(periodStart string) overtime.Split {
 	row := h.exportRows(periodStart, "summary")[0]
-	sumColumns := func(payType string) (minutes int) {
-		for _, column := range []string{payType + "_hours", payType + "_adjustment_hours"} {
-			hours, err := strconv.ParseFloat(row[column], 64)
-			require.NoError(h.t, err)
-			minutes += int(math.Round(hours * 60))
-		}
-		return minutes
+	sumColumns := func(payType string) int {
+		return h.parseMinutes(row[payType+"_hours"]) + h.parseMinutes(row[payType+"_adjustment_hours"])
 	}
 	return overtime.Split{RegularMinutes: sumColumns("regular"), OvertimeMinutes: sumColumns("overtime"), DoubleTimeMinutes: sumColumns("double_time")}
 }
