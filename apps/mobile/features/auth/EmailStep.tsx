@@ -34,7 +34,7 @@ export function EmailStep({ defaultEmail, onContinue }: EmailStepProps) {
   });
   const codeRequest = useRequestCode();
 
-  const submit = form.handleSubmit(({ email }) => {
+  const submitForm = form.handleSubmit(({ email }) => {
     if (codeRequest.isPending) return;
     codeRequest.mutate(email, {
       onSuccess: () => onContinue(email),
@@ -58,13 +58,13 @@ export function EmailStep({ defaultEmail, onContinue }: EmailStepProps) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void submitForm()}
       />
       <FormError control={form.control} />
       <Button
         label={getText(isConnectionError(codeRequest.error) ? 'ui.actions.retry' : 'auth.email.submit')}
         isLoading={codeRequest.isPending}
-        onPress={submit}
+        onPress={submitForm}
       />
       {mayHaveCode(codeRequest.error) ? (
         <Button
