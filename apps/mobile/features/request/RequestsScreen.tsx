@@ -5,33 +5,24 @@ import { QueryView } from '@/components/ui/QueryView';
 import { CardsSkeleton } from '@/components/ui/Skeleton';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { InboxButton } from '@/features/notification/InboxButton';
-import { loadNextPage } from '@/lib/api/loadNextPage';
 import { getText } from '@/lib/i18n';
 import { useToday } from '@/lib/time/useToday';
 
 import { NewRequestButtons } from './NewRequestButtons';
 import { OwnRequestCard } from './OwnRequestCard';
-import { useRequests } from './queries';
 import { createRequestList } from './requestSections';
+import { useOwnRequests } from './useOwnRequests';
 
 const SECTION_IDS = ['pending', 'upcoming', 'history'] as const;
 
-function findSectionId(request: AnyRequest, today: string): (typeof SECTION_IDS)[number] {
-  if (request.state === 'pending') return 'pending';
-  return request.kind === 'timeOff' && request.state === 'approved' && request.endDate >= today
-    ? 'upcoming'
-    : 'history';
-}
-
 export function RequestsScreen() {
-  const query = useRequests('mine');
   const today = useToday();
-  const requests = query.data ?? [];
-  const pendingCount = requests.filter((request) => request.state === 'pending').length;
+  const query = useOwnRequests(today);
+  const pendingCount = query.data?.pending.length ?? 0;
   const sections = SECTION_IDS.map((id) => ({
     id,
     title: getText(`requests.sections.${id}`),
-    requests: requests.filter((request) => findSectionId(request, today) === id),
+    requests: query.data?.[id] ?? [],
     renderCard: (request: AnyRequest) => <OwnRequestCard request={request} today={today} />,
   }));
 
@@ -43,12 +34,12 @@ export function RequestsScreen() {
       }
       actions={<InboxButton />}
       headerContent={<NewRequestButtons />}
-      list={createRequestList(sections, () => loadNextPage(query))}
+      list={createRequestList(sections, query.loadNextPage)}
       onRefresh={query.refetch}
     >
       <QueryView query={query} skeleton={<CardsSkeleton />}>
-        {({ length }) =>
-          length === 0 && (
+        {() =>
+          sections.every(({ requests }) => requests.length === 0) && (
             <EmptyState
               icon="paper-plane-outline"
               title={getText('requests.empty.title')}

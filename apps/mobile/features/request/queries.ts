@@ -1,5 +1,5 @@
 import type { DecisionInput, RequestKind, RequestScope, Resource } from '@arrivo/api-client';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { useApi } from '@/lib/api/context';
 import { PERSISTED_QUERY_OPTIONS } from '@/lib/api/queryCache';
@@ -28,6 +28,17 @@ export function useRequests(scope: RequestScope, kind?: RequestKind) {
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+}
+
+/** Returns the member's own pending requests and coming time off, however old they are. */
+export function useActiveRequests(isEnabled: boolean) {
+  const api = useApi();
+  return useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: ['requests', 'active'],
+    queryFn: async () => (await api.get('/requests/active')).items,
+    enabled: isEnabled,
   });
 }
 

@@ -62,6 +62,28 @@ describe('Requests tab', () => {
     expect(screen.getByText('“Inventory week”')).toBeOnTheScreen();
   });
 
+  test('lists and counts a pending request that lies beyond the loaded pages', async () => {
+    const app = await createApp();
+    app.server.route('get', '/requests', ({ query }) => {
+      if (query?.cursor) throw new ProblemResponse(400, 'invalid_cursor');
+      return { items: [createTestTimeOff({ state: 'withdrawn' })], nextCursor: 'page-2' };
+    });
+    app.server.route('get', '/requests/active', () => ({ items: [createTestSiteRequest()] }));
+
+    await renderApp(app, '/requests');
+
+    expect(await screen.findByText('Harbor Warehouse')).toBeOnTheScreen();
+    expect(screen.getByText('1 waiting for a decision')).toBeOnTheScreen();
+  });
+
+  test('orders coming time off by its first day', async () => {
+    const march = createTestTimeOff({ id: 'march', state: 'approved', startDate: '2027-03-01', endDate: '2027-03-02' });
+
+    await renderApp(await createApp([march, createTestTimeOff({ state: 'approved' })]), '/requests');
+
+    expect((await screen.findAllByRole('button', { name: /^Withdraw:/ }))[0]).toHaveAccessibleName(/Feb 8 – 12/);
+  });
+
   test('withdraws a request after confirmation', async () => {
     await renderApp(await createApp([createTestSiteRequest()]), '/requests');
 

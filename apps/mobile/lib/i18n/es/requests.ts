@@ -3,13 +3,13 @@ import type { requests as english } from '../en/requests';
 export const requests: typeof english = {
   subtitle: 'Ausencias, correcciones y sitios',
   pendingCount: { one: '1 espera una decisión', other: '%{count} esperan una decisión' },
-  new: { timeOff: 'Ausencia', missingShift: 'Falta un turno', site: 'Nuevo sitio' },
+  new: { timeOff: 'Ausencia', missingShift: 'Turno faltante', site: 'Nuevo sitio' },
   sections: { pending: 'En espera', upcoming: 'Próximas', history: 'Anteriores' },
   empty: {
     title: 'Aún no hay solicitudes',
-    message: 'Pide arriba una ausencia, un turno que falta o un nuevo sitio. Para corregir un turno, ábrelo en Horas.',
+    message: 'Pide arriba una ausencia, un turno faltante o un nuevo sitio. Para corregir un turno, ábrelo en Horas.',
   },
-  titles: { correction: 'Corrección', missingShift: 'Turno que falta', voidShift: 'Quitar un turno' },
+  titles: { correction: 'Corrección', missingShift: 'Turno faltante', voidShift: 'Quitar un turno' },
   siteDetail: 'Nuevo sitio · %{radiusM} m',
   siteFormTitle: 'Solicitar un sitio',
   mapLabel: 'Mapa de %{name}',
