@@ -4,10 +4,10 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
-import { confirmAction } from '@/components/ui/confirmDialog';
 import { FormError, FormTextField } from '@/components/ui/FormFields';
 import { Sheet } from '@/components/ui/Sheet';
 import { showSnackbar } from '@/components/ui/snackbar';
+import { confirmDiscard } from '@/components/ui/useDiscardGuard';
 import { useMe, useSessionService } from '@/features/session/context';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { showSubmitError } from '@/lib/form/showSubmitError';
@@ -32,7 +32,7 @@ export function EditNameSheet({ onDismiss }: { onDismiss: () => void }) {
     session.updateSession(await api.patch('/me', { body })),
   );
 
-  const submit = form.handleSubmit((values) =>
+  const submitForm = form.handleSubmit((values) =>
     nameUpdate.mutate(values, {
       onSuccess() {
         onDismiss();
@@ -45,14 +45,7 @@ export function EditNameSheet({ onDismiss }: { onDismiss: () => void }) {
   async function requestDismissal(): Promise<void> {
     if (!isDirty) return onDismiss();
     setIsConfirming(true);
-    const isConfirmed = await confirmAction({
-      title: getText('ui.discard.title'),
-      message: getText('ui.discard.message'),
-      confirmLabel: getText('ui.discard.confirm'),
-      cancelLabel: getText('ui.discard.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) onDismiss();
+    if (await confirmDiscard()) onDismiss();
     else setIsConfirming(false);
   }
 
@@ -65,7 +58,7 @@ export function EditNameSheet({ onDismiss }: { onDismiss: () => void }) {
       footer={
         <>
           <FormError control={form.control} />
-          <Button label={getText('ui.actions.save')} isLoading={nameUpdate.isPending} onPress={submit} />
+          <Button label={getText('ui.actions.save')} isLoading={nameUpdate.isPending} onPress={submitForm} />
         </>
       }
     >
@@ -79,7 +72,7 @@ export function EditNameSheet({ onDismiss }: { onDismiss: () => void }) {
         autoCapitalize="words"
         autoComplete="name"
         returnKeyType="done"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void submitForm()}
       />
     </Sheet>
   );

@@ -1,11 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { useEffect } from 'react';
 
 import { useAdapters } from '@/lib/adapters/context';
 import { useApi } from '@/lib/api/context';
 
-/** Sends the phone's push token to the server, and opens the inbox when the member taps a pushed notice. */
+/** Sends the phone's push token to the server. */
 export function usePushRegistration(): void {
   const api = useApi();
   const { notifications } = useAdapters();
@@ -20,12 +18,4 @@ export function usePushRegistration(): void {
       return { isRegistered: body !== undefined };
     },
   });
-
-  useEffect(
-    () =>
-      notifications.subscribeToResponses(({ data }) => {
-        if (data.notificationId) router.navigate('/inbox');
-      }),
-    [notifications],
-  );
 }
