@@ -142,3 +142,24 @@ defineScreen('hours-editor-remove', async ({ phone, company }) => {
   await phone.selectTab('Remove entry');
   await expect(phone.getText('Removed')).toBeVisible();
 });
+
+defineScreen('hours-entry-loading', async ({ phone, company }) => {
+  const { id } = await punchDay(company, '09', '08:02', '16:15');
+  await phone.breakRequests(/^\/entries/, 'hang');
+  await phone.signIn('maya', `/entries/${id}`);
+  await expect(phone.getText('Entry')).toBeVisible();
+});
+
+defineScreen('hours-entry-error', async ({ phone }) => {
+  await phone.signIn('maya', `/entries/${randomUUID()}`);
+  await expect(phone.getButton('Try again')).toBeVisible();
+});
+
+test.describe(() => {
+  test.use({ organizationKind: 'demo', startTime: '2027-02-11 10:00' });
+
+  defineScreen('hours-demo', async ({ phone }) => {
+    await phone.signIn('maya', '/hours');
+    await expect(phone.page.getByTestId('hours-total')).toBeVisible();
+  });
+});

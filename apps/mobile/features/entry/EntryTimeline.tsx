@@ -14,7 +14,7 @@ interface EntryTimelineProps {
   span?: TimeSpan;
 }
 
-function placeSegment(segment: EntrySegment, track: TimeSpan) {
+function getSegmentLayout(segment: EntrySegment, track: TimeSpan) {
   const trackMs = Math.max(1, track.end - track.start);
   const width = Math.max(MIN_SEGMENT_PERCENT, (100 * (segment.end - segment.start)) / trackMs);
   const left = Math.min(100 - width, (100 * (segment.start - track.start)) / trackMs);
@@ -41,7 +41,7 @@ export function EntryTimeline({ entries, span }: EntryTimelineProps) {
         <View
           key={segment.key}
           className="absolute h-2 px-px"
-          style={[placeSegment(segment, track), segment.kind === 'break' && { zIndex: 1 }]}
+          style={[getSegmentLayout(segment, track), segment.kind === 'break' && { zIndex: 1 }]}
         >
           <View className="flex-1 rounded-full" style={{ backgroundColor: segment.color }} />
         </View>

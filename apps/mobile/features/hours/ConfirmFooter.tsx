@@ -14,19 +14,22 @@ import type { Timesheet } from './useTimesheet';
 
 const ERROR_TEXTS: ErrorTexts = { total_mismatch: 'hours.confirm.errors.totalChanged' };
 
-/** The phone decides whether the member is clocked in, because the server has not seen its queued punches. */
-function findBlockReason({ hours, days }: Timesheet): ConfirmBlockReason | undefined {
-  if (hours.confirmBlockReason && hours.confirmBlockReason !== 'open_entry') return hours.confirmBlockReason;
-  return days.some((day) => day.entries.some(({ state }) => state === 'open')) ? 'open_entry' : undefined;
+/** The listed entries decide about clock-outs, because the server has not seen the phone's queued punches. */
+function findBlock({ hours, days }: Timesheet): { reason: ConfirmBlockReason; date: string } | undefined {
+  const { confirmBlockReason: reason, confirmBlockDate: date = hours.endDate } = hours;
+  if (reason === 'period_not_ended' || reason === 'pending_correction') return { reason, date };
+  const openEntry = days.flatMap((day) => day.entries).find(({ state }) => state === 'open');
+  if (!openEntry) return undefined;
+  return { reason: openEntry.isMissingClockOut ? 'missing_clock_out' : 'open_entry', date: openEntry.workDate };
 }
 
 export function ConfirmFooter({ timesheet }: { timesheet: Timesheet }) {
   const { hours, totalMinutes } = timesheet;
   const clockService = useClockService();
   const confirmPeriod = useConfirmPeriod();
-  const blockReason = findBlockReason(timesheet);
-  const date = formatDate(hours.confirmBlockDate ?? hours.endDate, 'short');
-  const blockText = blockReason && getText(`hours.confirm.blockReasons.${blockReason}`, { date });
+  const block = findBlock(timesheet);
+  const blockText =
+    block && getText(`hours.confirm.blockReasons.${block.reason}`, { date: formatDate(block.date, 'short') });
 
   async function handleConfirm() {
     const isQueueEmpty = await clockService.syncNow();
@@ -45,12 +48,14 @@ export function ConfirmFooter({ timesheet }: { timesheet: Timesheet }) {
       <Text variant="secondary" className="text-center">
         {blockText ?? getText('hours.confirm.ready', { duration: formatDuration(totalMinutes) })}
       </Text>
-      <Button
-        icon="checkmark-done"
-        label={getText('hours.confirm.action')}
-        isDisabled={blockText !== undefined}
-        onPress={handleConfirm}
-      />
+      {block?.reason !== 'period_not_ended' && (
+        <Button
+          icon="checkmark-done"
+          label={getText('hours.confirm.action')}
+          isDisabled={blockText !== undefined}
+          onPress={handleConfirm}
+        />
+      )}
     </>
   );
 }

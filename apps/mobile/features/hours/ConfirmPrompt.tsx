@@ -1,3 +1,4 @@
+import type { HoursRange } from '@arrivo/api-client';
 import { router } from 'expo-router';
 
 import { ListCard } from '@/components/ui/Card';
@@ -8,22 +9,31 @@ import { addDaysToDate } from '@/lib/time/dates';
 import { formatDateRange, formatDuration } from '@/lib/time/formatter';
 
 import { useHours } from './queries';
+import { useTimesheet } from './useTimesheet';
 
-/** Leads to the previous pay period while it still needs the member's confirmation. */
-export function ConfirmPrompt({ today }: { today: string }) {
+/** Leads to the pay periods that the member can confirm and `range` does not show: the last, and one that ends today. */
+export function ConfirmPrompt({ range, today }: { range: HoursRange; today: string }) {
   const currentPeriod = useHours({ range: 'period', date: today }).data;
-  return currentPeriod && <PeriodPrompt date={addDaysToDate(currentPeriod.startDate, -1)} />;
+  if (!currentPeriod) return null;
+  return (
+    <>
+      <PeriodPrompt date={addDaysToDate(currentPeriod.startDate, -1)} />
+      {range === 'week' && currentPeriod.endDate === today && <PeriodPrompt date={today} />}
+    </>
+  );
 }
 
 function PeriodPrompt({ date }: { date: string }) {
-  const period = useHours({ range: 'period', date }).data;
-  if (!period || period.confirmation || period.isClosed || period.totalMinutes === 0) return null;
+  const timesheet = useTimesheet({ range: 'period', date }).data;
+  if (!timesheet) return null;
+  const { hours: period, totalMinutes } = timesheet;
+  if (period.confirmation?.totalMinutes === totalMinutes || period.isClosed || totalMinutes === 0) return null;
   return (
     <ListCard>
       <Row
         leading={<IconTile name="checkmark-done" />}
         title={getText('hours.confirm.promptTitle', { dates: formatDateRange(period.startDate, period.endDate) })}
-        subtitle={getText('hours.confirm.promptDetail', { duration: formatDuration(period.totalMinutes) })}
+        subtitle={getText('hours.confirm.promptDetail', { duration: formatDuration(totalMinutes) })}
         onPress={() => router.setParams({ range: 'period', date })}
       />
     </ListCard>

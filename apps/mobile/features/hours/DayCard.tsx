@@ -10,21 +10,27 @@ import { EntryRow } from '@/features/entry/EntryRow';
 import { EntryTimeline } from '@/features/entry/EntryTimeline';
 import { formatEntryTimes, isEntryRunning, type TimeSpan } from '@/features/entry/entryTimes';
 import { openEntry } from '@/features/entry/navigation';
+import { TIME_OFF_ICONS } from '@/features/timeoff/timeOff';
 import { getText } from '@/lib/i18n';
 import { useFormatter } from '@/lib/time/context';
 import { formatDate, formatDuration } from '@/lib/time/formatter';
 
 import type { TimesheetDay } from './timesheetDays';
 
-interface DayCardProps {
-  day: TimesheetDay;
-  span: TimeSpan;
+export interface DayActions {
   onAddShift: (date: string) => void;
+  /** Opens the list that holds a day's pending request. */
+  onOpenRequests: () => void;
 }
 
-export function DayCard({ day, span, onAddShift }: DayCardProps) {
+interface DayCardProps extends DayActions {
+  day: TimesheetDay;
+  span: TimeSpan;
+}
+
+export function DayCard({ day, span, ...actions }: DayCardProps) {
   const [firstEntry] = day.entries;
-  if (!firstEntry) return <DayWithoutEntries day={day} onAddShift={onAddShift} />;
+  if (!firstEntry) return <DayWithoutEntries day={day} {...actions} />;
 
   const overview = (
     <>
@@ -106,11 +112,11 @@ function MissingShiftLines({ requests }: { requests: CorrectionRequest[] }) {
   ));
 }
 
-function DayWithoutEntries({ day, onAddShift }: Omit<DayCardProps, 'span'>) {
+function DayWithoutEntries({ day, onAddShift, onOpenRequests }: Omit<DayCardProps, 'span'>) {
   const date = formatDate(day.date);
   if (day.missingShifts.length > 0) {
     return (
-      <Card>
+      <Card onPress={onOpenRequests}>
         <DayHeading day={day} />
         <MissingShiftLines requests={day.missingShifts} />
       </Card>
@@ -128,7 +134,11 @@ function DayWithoutEntries({ day, onAddShift }: Omit<DayCardProps, 'span'>) {
           )}
         </View>
         {day.timeOffType ? (
-          <Badge tone="info" icon="sunny" label={getText(`hours.timeOff.${day.timeOffType}`)} />
+          <Badge
+            tone="info"
+            icon={TIME_OFF_ICONS[day.timeOffType]}
+            label={getText(`timeOff.titles.${day.timeOffType}`)}
+          />
         ) : (
           <Button
             variant="secondary"

@@ -3,20 +3,19 @@ import type { ReactNode } from 'react';
 import { useFormatter } from '@/lib/time/context';
 import { useNow } from '@/lib/time/useNow';
 
-import { DayCard } from './DayCard';
+import { DayCard, type DayActions } from './DayCard';
 import { createDayAxis, selectListedDays, type TimesheetDay } from './timesheetDays';
 
-interface DayListProps {
+interface DayListProps extends DayActions {
   days: TimesheetDay[];
   /** When the member was first invited, or undefined until that is known. */
   joinedAt: string | undefined;
   emptyState: ReactNode;
-  onAddShift: (date: string) => void;
   /** Shown below the days, and not with the empty state. */
   children?: ReactNode;
 }
 
-export function DayList({ days, joinedAt, emptyState, onAddShift, children }: DayListProps) {
+export function DayList({ days, joinedAt, emptyState, children, ...actions }: DayListProps) {
   const formatter = useFormatter();
   const now = useNow();
   const listedDays = selectListedDays(days, formatter.getDate(joinedAt ?? now), formatter.getDate(now));
@@ -26,7 +25,7 @@ export function DayList({ days, joinedAt, emptyState, onAddShift, children }: Da
   return (
     <>
       {listedDays.map((day) => (
-        <DayCard key={day.date} day={day} span={getSpan(day.date)} onAddShift={onAddShift} />
+        <DayCard key={day.date} day={day} span={getSpan(day.date)} {...actions} />
       ))}
       {children}
     </>

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/lib/time/units';
 
@@ -88,6 +88,46 @@ test('keeps the week readable offline on the next day', async () => {
   expect(screen.getByTestId('hours-total')).toHaveTextContent('8 h 00 min');
 });
 
+test('keeps a sent shift in the total when the list cannot be fetched again', async () => {
+  const app = await createHoursApp([createTestEntry()]);
+  await renderApp(app, '/hours');
+  await screen.findByTestId('hours-total');
+  app.server.route('get', '/entries', () => {
+    throw new ProblemResponse(503, 'unavailable');
+  });
+
+  await act(async () => {
+    await app.services.clock.clockIn();
+    app.clock.advance(30 * MINUTE_MS);
+    await app.services.clock.clockOut();
+    await app.services.clock.syncNow();
+  });
+
+  expect(screen.queryByText('Not sent yet')).toBeNull();
+  expect(screen.getByTestId('hours-total')).toHaveTextContent('8 h 30 min');
+});
+
+test('shows a queued shift in a week that began while the phone was offline', async () => {
+  const app = await createHoursApp([createTestEntry()]);
+  await renderApp(app, '/hours');
+  await waitFor(() =>
+    expect(app.server.listRequests('get', '/entries')).toContainEqual(
+      expect.objectContaining({ query: { from: '2027-02-08', to: '2027-02-14' } }),
+    ),
+  );
+
+  await act(async () => {
+    app.network.setOnline(false);
+    app.clock.setTime(Date.parse('2027-02-08T08:00-05:00'));
+    await app.services.clock.clockIn();
+    app.clock.advance(30 * MINUTE_MS);
+    await app.services.clock.clockOut();
+  });
+
+  expect(await screen.findByText('Feb 8 – 14 · this week')).toBeOnTheScreen();
+  expect(screen.getByTestId('hours-total')).toHaveTextContent('30 min');
+});
+
 test('offers a retry when nothing is saved and the phone is offline', async () => {
   const app = await createHoursApp([createTestEntry()]);
   app.server.failure = 'captivePortal';
@@ -109,6 +149,16 @@ test('lists a requested missing shift on its day', async () => {
   expect(await screen.findByText('08:00 – 16:45 Missing shift')).toBeOnTheScreen();
 });
 
+test('opens Requests from a requested missing shift', async () => {
+  const app = await createHoursApp();
+  app.hoursRecords.pendingCorrections = [createTestCorrection({ timeEntryId: undefined, recorded: undefined })];
+  const router = await renderApp(app, '/hours');
+
+  await pressButton(/Missing shift/);
+
+  expect(router.getPathname()).toBe('/requests');
+});
+
 test('offers to add a scheduled shift without an entry, from the day that the member joined', async () => {
   const app = await createHoursApp([], { createdAt: '2027-01-28T15:00:00Z' });
   const noMinutes = { workedMinutes: 0, regularMinutes: 0, overtimeMinutes: 0, doubleTimeMinutes: 0 };
@@ -127,6 +177,34 @@ test('leads to the previous period while it is unconfirmed', async () => {
   await pressButton(/Confirm your hours for Jan 18 – 31/);
 
   expect(await screen.findByRole('button', { name: 'Confirm for payroll' })).toBeEnabled();
+});
+
+test('leads from the week to the period on its last day', async () => {
+  const app = await createHoursApp([createTestEntry()]);
+  app.clock.setTime(Date.parse('2027-02-14T18:00-05:00'));
+  await renderApp(app, '/hours');
+
+  await pressButton(/Confirm your hours for Feb 1 – 14/);
+
+  expect(await screen.findByRole('button', { name: 'Confirm for payroll' })).toBeEnabled();
+});
+
+test('names the first day of confirming instead of offering the button before it', async () => {
+  const app = await createHoursApp([createTestEntry()]);
+  app.hoursRecords.hoursOverrides = { confirmBlockReason: 'period_not_ended' };
+
+  await renderApp(app, '/hours?range=period');
+
+  expect(await screen.findByText(/^You can confirm from Feb 14/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Confirm for payroll' })).toBeNull();
+});
+
+test('names the shift whose missing clock-out blocks confirming', async () => {
+  const missingClockOut = { ...FRIDAY_ENTRY, state: 'open', end: undefined, workedMinutes: 0 } as const;
+
+  await renderApp(await createHoursApp([missingClockOut]), PREVIOUS_PERIOD_URL);
+
+  expect(await screen.findByText('You can confirm once your Jan 29 shift has a clock-out.')).toBeOnTheScreen();
 });
 
 test('confirms the total that it shows', async () => {

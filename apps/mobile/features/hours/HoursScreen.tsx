@@ -1,3 +1,6 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
@@ -6,16 +9,18 @@ import { CardsSkeleton } from '@/components/ui/Skeleton';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { openCorrectionForm } from '@/features/entry/navigation';
 import { useMe } from '@/features/session/context';
+import { invalidateResources } from '@/lib/api/queryCache';
 import { getText } from '@/lib/i18n';
 
 import { ConfirmFooter } from './ConfirmFooter';
 import { ConfirmPrompt } from './ConfirmPrompt';
 import { DayList } from './DayList';
 import { describeRange, RangeOverview, RangeStepper } from './RangeControls';
-import { useRangeSelection } from './useRangeSelection';
+import { useRangeSelection, type RangeSelection } from './useRangeSelection';
 import { useTimesheet, type Timesheet } from './useTimesheet';
 
 export function HoursScreen() {
+  const queryClient = useQueryClient();
   const selection = useRangeSelection('week');
   const query = useTimesheet({ range: selection.range, date: selection.date });
 
@@ -27,16 +32,17 @@ export function HoursScreen() {
       actions={<RangeStepper selection={selection} bounds={query.bounds} />}
       headerContent={<RangeOverview selection={selection} query={query} />}
       footer={selection.range === 'period' && query.data && <ConfirmFooter timesheet={query.data} />}
-      onRefresh={query.refetch}
+      onRefresh={() => invalidateResources(queryClient, ['shiftState', 'hours', 'entries', 'requests'])}
     >
       <QueryView query={query} skeleton={<CardsSkeleton />}>
-        {(timesheet) => <OwnDays timesheet={timesheet} today={selection.today} />}
+        {(timesheet) => <OwnDays timesheet={timesheet} selection={selection} />}
       </QueryView>
     </TabScreen>
   );
 }
 
-function OwnDays({ timesheet: { hours, days }, today }: { timesheet: Timesheet; today: string }) {
+function OwnDays({ timesheet: { hours, days }, selection }: { timesheet: Timesheet; selection: RangeSelection }) {
+  const { range, today } = selection;
   const { member } = useMe();
   const hasStarted = hours.startDate <= today;
   const addAction = {
@@ -47,12 +53,13 @@ function OwnDays({ timesheet: { hours, days }, today }: { timesheet: Timesheet; 
 
   return (
     <>
-      {hasStarted && today <= hours.endDate && <ConfirmPrompt today={today} />}
+      {hasStarted && today <= hours.endDate && <ConfirmPrompt range={range} today={today} />}
       {hours.isClosed && <Notice icon="lock-closed" message={getText('hours.confirm.closed')} />}
       <DayList
         days={days}
         joinedAt={member.createdAt}
         onAddShift={(date) => openCorrectionForm({ date })}
+        onOpenRequests={() => router.navigate('/requests')}
         emptyState={
           <EmptyState
             icon="time-outline"

@@ -1,5 +1,5 @@
 import type { Hours } from '@arrivo/api-client';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -63,6 +63,7 @@ export function TimesheetScreen() {
               days={days}
               joinedAt={member?.createdAt}
               onAddShift={addEntry}
+              onOpenRequests={() => router.dismissTo('/approvals?kind=correction')}
               emptyState={
                 <EmptyState
                   icon="time-outline"

@@ -1,9 +1,12 @@
-import type { Hours, HoursRange, PeriodConfirmationInput, TimeEntry } from '@arrivo/api-client';
-import { skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import type { ApiClient, Hours, HoursRange, PeriodConfirmationInput, TimeEntry } from '@arrivo/api-client';
+import { queryOptions, skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 
 import { useApi } from '@/lib/api/context';
 import { PERSISTED_QUERY_OPTIONS } from '@/lib/api/queryCache';
 import { useApiMutation } from '@/lib/api/useApiMutation';
+import { DAY_MS } from '@/lib/time/units';
+
+import type { EntryList, WorkDates } from './entryCopies';
 
 export interface HoursQuery {
   range: HoursRange;
@@ -12,9 +15,7 @@ export interface HoursQuery {
   memberId?: string;
 }
 
-interface WorkDatesQuery {
-  from: string;
-  to: string;
+interface WorkDatesQuery extends WorkDates {
   memberId?: string;
 }
 
@@ -32,14 +33,27 @@ function findCachedHours(client: QueryClient, { range, date, memberId }: HoursQu
     .sort((a, b) => b.updatedAt - a.updatedAt)[0];
 }
 
-/** Returns the server's totals of the week or pay period that holds `date`. */
-export function useHours(query: HoursQuery) {
-  const api = useApi();
-  const client = useQueryClient();
-  return useQuery({
+function getHoursOptions(api: ApiClient, query: HoursQuery) {
+  return queryOptions({
     ...getPersistenceOptions(query.memberId),
     queryKey: ['hours', query.range, query.memberId ?? 'me', query.date],
     queryFn: () => api.get('/hours', { query }),
+  });
+}
+
+function getEntriesOptions(api: ApiClient, query: WorkDatesQuery | undefined) {
+  return queryOptions({
+    ...getPersistenceOptions(query?.memberId),
+    queryKey: ['entries', 'list', query],
+    queryFn: query ? async () => (await api.get('/entries', { query })).items : skipToken,
+  });
+}
+
+/** Returns the server's totals of the week or pay period that holds `date`. */
+export function useHours(query: HoursQuery) {
+  const client = useQueryClient();
+  return useQuery({
+    ...getHoursOptions(useApi(), query),
     initialData: () => findCachedHours(client, query)?.hours,
     // The copy may have been invalidated, so it is always fetched again.
     initialDataUpdatedAt: 0,
@@ -48,19 +62,32 @@ export function useHours(query: HoursQuery) {
 
 /** Returns the server's entries of inclusive work dates, ordered by start. It is idle without a `query`. */
 export function useEntries(query: WorkDatesQuery | undefined) {
-  const api = useApi();
-  return useQuery({
-    ...getPersistenceOptions(query?.memberId),
-    queryKey: ['entries', 'list', query],
-    queryFn: query ? async () => (await api.get('/entries', { query })).items : skipToken,
+  return useQuery(getEntriesOptions(useApi(), query));
+}
+
+/** Fetches the member's own range that holds `date`, unless a recent copy is saved, and returns its totals. */
+export async function prefetchRange(client: QueryClient, api: ApiClient, query: HoursQuery): Promise<Hours> {
+  const hours = await client.fetchQuery({ ...getHoursOptions(api, query), staleTime: DAY_MS });
+  const workDates = { from: hours.startDate, to: hours.endDate };
+  await client.prefetchQuery({ ...getEntriesOptions(api, workDates), staleTime: DAY_MS });
+  return hours;
+}
+
+/** Returns every cached list of the signed-in member's entries. */
+export function listOwnEntryLists(client: QueryClient): EntryList[] {
+  return client.getQueriesData<TimeEntry[]>({ queryKey: ['entries', 'list'] }).flatMap(([key, entries]) => {
+    const query = key[2] as WorkDatesQuery | undefined;
+    if (!query || !entries || query.memberId) return [];
+    return { from: query.from, to: query.to, entries, updatedAt: client.getQueryState(key)?.dataUpdatedAt ?? 0 };
   });
 }
 
+/** Returns the newest version of an entry in any cached list. */
 export function findCachedEntry(client: QueryClient, entryId: string): TimeEntry | undefined {
   return client
     .getQueriesData<TimeEntry[]>({ queryKey: ['entries', 'list'] })
-    .flatMap(([, entries = []]) => entries)
-    .find(({ id }) => id === entryId);
+    .flatMap(([, entries = []]) => entries.filter(({ id }) => id === entryId))
+    .sort((a, b) => b.version - a.version)[0];
 }
 
 /** Returns the pending corrections that concern inclusive work dates. It is idle without a `query`. */

@@ -1,10 +1,13 @@
 import type { DateRange, Hours, TimeEntry } from '@arrivo/api-client';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { useProjectedEntries, useShift } from '@/features/clock/hooks';
 import { useNow } from '@/lib/time/useNow';
 
-import { useEntries, useHours, usePendingCorrections, type HoursQuery } from './queries';
+import { mergeEntryCopies, selectNewestEntries, type WorkDates } from './entryCopies';
+import { listOwnEntryLists, useEntries, useHours, usePendingCorrections, type HoursQuery } from './queries';
 import { buildTimesheetDays, sumBy, type TimesheetDay } from './timesheetDays';
+import { useRangePrefetch } from './useRangePrefetch';
 
 export interface Timesheet {
   hours: Hours;
@@ -21,12 +24,12 @@ export interface TimesheetQuery {
   refetch: () => Promise<unknown>;
 }
 
-/** The phone knows when a pending exit becomes final, and a saved response does not. */
-function useOwnEntries(serverEntries: TimeEntry[] | undefined, workDates: { from: string; to: string }, now: number) {
-  const localEntries = useShift(now).entries;
-  return useProjectedEntries(serverEntries, workDates, now).map((entry) =>
-    entry.pendingExit ? (localEntries.find(({ id }) => id === entry.id) ?? entry) : entry,
-  );
+/** Returns the member's own entries of `workDates` from the newest saved lists, the clock and its queued punches. */
+function useOwnEntries(workDates: WorkDates, now: number): TimeEntry[] {
+  const serverEntries = selectNewestEntries(listOwnEntryLists(useQueryClient()), workDates);
+  const entries = mergeEntryCopies(serverEntries, useShift(now).entries, now);
+  // The shift omits voided entries, so only the overlay shows a queued undo.
+  return useProjectedEntries(entries, workDates, now);
 }
 
 /** Joins a range's totals, entries and pending corrections. The member's own timesheet includes queued punches. */
@@ -37,7 +40,8 @@ export function useTimesheet({ range, date, memberId }: HoursQuery): TimesheetQu
   const workDates = hours && { from: hours.startDate, to: hours.endDate, memberId };
   const entriesQuery = useEntries(workDates);
   const correctionsQuery = usePendingCorrections(workDates);
-  const ownEntries = useOwnEntries(entriesQuery.data, workDates ?? { from: date, to: date }, now);
+  const ownEntries = useOwnEntries(workDates ?? { from: date, to: date }, now);
+  useRangePrefetch(!memberId && entriesQuery.isSuccess);
 
   function buildTimesheet(): Timesheet | undefined {
     if (!hours || !entriesQuery.data) return undefined;

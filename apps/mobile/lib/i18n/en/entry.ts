@@ -100,7 +100,6 @@ export const entry = {
     start: 'Start',
     end: 'End',
     site: 'Site',
-    breaks: 'Breaks',
     breakStart: 'Break %{number} start',
     breakEnd: 'Break %{number} end',
     addBreak: 'Add a break',

@@ -24,7 +24,6 @@ export const hours = {
     addShiftOn: 'Add shift on %{date}',
     missingShift: 'Missing shift',
   },
-  timeOff: { vacation: 'Vacation', sick: 'Sick leave', unpaid: 'Unpaid time off', other: 'Time off' },
   addMissingShift: 'Add a missing shift',
   empty: {
     title: 'No hours here yet',

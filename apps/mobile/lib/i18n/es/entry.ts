@@ -102,7 +102,6 @@ export const entry: typeof english = {
     start: 'Inicio',
     end: 'Fin',
     site: 'Sitio',
-    breaks: 'Descansos',
     breakStart: 'Inicio del descanso %{number}',
     breakEnd: 'Fin del descanso %{number}',
     addBreak: 'Agregar un descanso',

@@ -26,7 +26,6 @@ export const hours: typeof english = {
     addShiftOn: 'Agregar turno el %{date}',
     missingShift: 'Turno faltante',
   },
-  timeOff: { vacation: 'Vacaciones', sick: 'Enfermedad', unpaid: 'Ausencia sin pago', other: 'Ausencia' },
   addMissingShift: 'Agregar un turno faltante',
   empty: {
     title: 'Aún no hay horas',
