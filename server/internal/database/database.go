@@ -26,9 +26,11 @@ func OpenPool(ctx context.Context, databaseURL string, maxConnections int32) (*p
 	if config.ConnConfig.ConnectTimeout == 0 {
 		config.ConnConfig.ConnectTimeout = 5 * time.Second
 	}
-	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
+	config.AfterConnect = func(ctx context.Context, connection *pgx.Conn) error {
 		registerTypes(connection.TypeMap())
-		return nil
+		// No query runs long enough to repay JIT compilation, which an overestimated plan triggers on every execution.
+		_, err := connection.Exec(ctx, "SET jit = off")
+		return err
 	}
 	return pgxpool.NewWithConfig(ctx, config)
 }
@@ -51,14 +53,16 @@ func IsUnavailable(err error) bool {
 		return true
 	}
 	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok {
-		// SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention.
-		for _, class := range []string{"08", "40", "53", "57"} {
-			if strings.HasPrefix(postgresError.Code, class) {
+		// The SQLSTATE classes connection exception, transaction rollback, insufficient resources and operator intervention,
+		// and the code of a write to a server that a failover has made read-only.
+		for _, prefix := range []string{"08", "40", "53", "57", "25006"} {
+			if strings.HasPrefix(postgresError.Code, prefix) {
 				return true
 			}
 		}
 		return false
 	}
 	_, isNetworkError := errors.AsType[net.Error](err)
-	return isNetworkError || pgconn.SafeToRetry(err) || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, context.Canceled)
+	return isNetworkError || pgconn.SafeToRetry(err) || errors.Is(err, pgconn.ErrConnClosed) ||
+		errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, context.Canceled)
 }
