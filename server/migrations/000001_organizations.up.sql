@@ -37,6 +37,8 @@ CREATE TABLE members (
     -- NULL after account deletion.
     email text CHECK (email = lower(email)),
     display_name text NOT NULL,
+    -- Stored, because folding every name took longer than the rest of a query over all members.
+    sort_name text NOT NULL GENERATED ALWAYS AS (fold_text(display_name)) STORED,
     first_name text NOT NULL DEFAULT '',
     last_name text NOT NULL DEFAULT '',
     payroll_id text NOT NULL DEFAULT '',
@@ -53,7 +55,9 @@ CREATE TABLE members (
 CREATE INDEX members_email_idx ON members (email);
 CREATE INDEX members_auth_user_idx ON members (auth_user_id);
 CREATE INDEX members_org_name_idx ON members (org_id, fold_text(display_name), id);
+CREATE INDEX members_org_sort_name_idx ON members (org_id, sort_name, id);
 CREATE INDEX members_org_manager_idx ON members (org_id) WHERE role = 'manager';
+CREATE INDEX members_org_admin_idx ON members (org_id) WHERE is_admin;
 
 CREATE TABLE sites (
     id uuid PRIMARY KEY,

@@ -44,13 +44,14 @@ func (s *organizationState) buildReport() api.OnSite {
 // findRunningEntry returns the entry that reads as open, unless it is a missing clock-out.
 func (s *organizationState) findRunningEntry(memberID uuid.UUID) (db.TimeEntry, bool) {
 	latest, hasEntry := s.latestEntries[memberID]
-	if !hasEntry || latest.IsMissingClockOut {
+	if !hasEntry {
 		return db.TimeEntry{}, false
 	}
-	if timeentry.HasPendingExit(latest.TimeEntry, s.now) {
-		return timeentry.Reopen(latest.TimeEntry), true
+	if timeentry.HasPendingExit(*latest, s.now) {
+		return timeentry.Reopen(*latest), true
 	}
-	return latest.TimeEntry, latest.TimeEntry.State == timeentry.StateOpen
+	// No entry follows the latest, so only its age can make it a missing clock-out.
+	return *latest, latest.State == timeentry.StateOpen && s.now.Sub(latest.StartAt) < timeentry.MaxDuration
 }
 
 func describePresence(member db.ListOnSiteMembersRow, entry db.TimeEntry) api.PresentMember {
@@ -69,8 +70,8 @@ func describePresence(member db.ListOnSiteMembersRow, entry db.TimeEntry) api.Pr
 func (s *organizationState) describeAbsence(member db.ListOnSiteMembersRow) api.AbsentMember {
 	absent := api.AbsentMember{MemberID: member.ID, DisplayName: member.DisplayName, Status: api.AbsenceStatusNotScheduled}
 	var lastClockOutAt time.Time
-	if endAt := s.latestEntries[member.ID].TimeEntry.EndAt; endAt != nil {
-		lastClockOutAt = *endAt
+	if latest := s.latestEntries[member.ID]; latest != nil && latest.EndAt != nil {
+		lastClockOutAt = *latest.EndAt
 	}
 	// A shift counts as attended when the member was clocked in at some time after its start.
 	unattendedShifts := slices.DeleteFunc(slices.Clone(s.shifts[member.ID]), func(shift schedule.Shift) bool {

@@ -24,7 +24,7 @@ type organizationState struct {
 	members  []db.ListOnSiteMembersRow
 	sites    []db.Site
 
-	latestEntries map[uuid.UUID]db.ListLatestEntriesRow
+	latestEntries map[uuid.UUID]*db.TimeEntry
 	// shifts start yesterday or today, are ordered by start, and exclude those that time off removes.
 	shifts       map[uuid.UUID][]schedule.Shift
 	timeOffTypes map[uuid.UUID]string
@@ -57,13 +57,13 @@ func (s *organizationState) readAttendance(ctx context.Context, queries *db.Quer
 	}
 	// An entry that started before this neither ended today nor still reads as open.
 	minStartAt := s.dayStart.Add(-timeentry.MaxDuration - timeentry.ExitGracePeriod)
-	entries, err := queries.ListLatestEntries(ctx, db.ListLatestEntriesParams{OrgID: orgID, MinStartAt: minStartAt, Now: s.now})
+	entries, err := queries.ListLatestEntries(ctx, db.ListLatestEntriesParams{OrgID: orgID, MinStartAt: minStartAt})
 	if err != nil {
 		return fmt.Errorf("list latest time entries: %w", err)
 	}
-	s.latestEntries = make(map[uuid.UUID]db.ListLatestEntriesRow, len(entries))
-	for _, entry := range entries {
-		s.latestEntries[entry.TimeEntry.MemberID] = entry
+	s.latestEntries = make(map[uuid.UUID]*db.TimeEntry, len(entries))
+	for index, entry := range entries {
+		s.latestEntries[entry.MemberID] = &entries[index]
 	}
 	return nil
 }

@@ -77,7 +77,8 @@ WHERE members.org_id = @org_id AND members.status = 'active'
     )
     AND NOT EXISTS (
         SELECT FROM period_confirmations confirmation
-        WHERE confirmation.member_id = members.id AND confirmation.period_end = sqlc.arg(end_date)::date
+        WHERE confirmation.org_id = @org_id AND confirmation.member_id = members.id
+            AND confirmation.period_start = sqlc.arg(start_date)::date AND confirmation.period_end = sqlc.arg(end_date)::date
     );
 
 -- name: ListOrganizationsForRollover :many
