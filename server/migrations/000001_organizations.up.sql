@@ -111,3 +111,13 @@ LANGUAGE sql STABLE PARALLEL SAFE AS $$
     SELECT EXISTS (SELECT FROM public.schedule_days WHERE member_id = target_member_id AND date IS NULL)
         OR EXISTS (SELECT FROM public.schedule_days WHERE member_id = target_member_id AND date >= today AND start_minute IS NOT NULL)
 $$;
+
+-- The members for whom both has_active_site and has_upcoming_shift are true. As one set, it avoids two calls per member.
+CREATE FUNCTION list_ready_member_ids(target_org_id uuid, today date) RETURNS SETOF uuid
+LANGUAGE sql STABLE PARALLEL SAFE AS $$
+    SELECT member_sites.member_id FROM public.member_sites JOIN public.sites ON sites.id = member_sites.site_id
+    WHERE sites.org_id = target_org_id AND sites.status = 'active'
+    INTERSECT
+    SELECT member_id FROM public.schedule_days
+    WHERE org_id = target_org_id AND (date IS NULL OR date >= today) AND start_minute IS NOT NULL
+$$;
