@@ -14,8 +14,8 @@ import (
 	"arrivo/internal/api"
 	"arrivo/internal/app"
 	"arrivo/internal/csvtable"
-	"arrivo/internal/db"
 	"arrivo/internal/identity"
+	"arrivo/internal/member"
 	"arrivo/internal/problem"
 )
 
@@ -43,8 +43,8 @@ func runImport(ctx context.Context, env *app.Environment, importer importer, upl
 	result := api.ImportResult{IgnoredColumns: table.IgnoredHeaders}
 	err = pgx.BeginFunc(ctx, env.Pool, func(tx pgx.Tx) error {
 		// Without the lock, two uploads of one file would both plan to create its records.
-		if err := db.New(tx).LockOrganizationImports(ctx, identity.GetActor(ctx).OrgID); err != nil {
-			return fmt.Errorf("lock imports: %w", err)
+		if err := member.LockRoster(ctx, tx, identity.GetActor(ctx).OrgID); err != nil {
+			return err
 		}
 		if err := importer.loadRecords(ctx, tx, table.Rows, isDryRun); err != nil {
 			return fmt.Errorf("load existing records: %w", err)
@@ -74,7 +74,7 @@ func readUpload(upload *multipart.Reader, columns []tableColumn) (csvtable.Table
 	_, isProblem := errors.AsType[*problem.Error](err)
 	_, isTooLarge := errors.AsType[*http.MaxBytesError](err)
 	if err != nil && !isProblem && !isTooLarge {
-		err = problem.NewInvalid("file", "invalid_upload", "the body must be multipart with a complete part named file: %v", err)
+		err = problem.NewInvalid("file", "invalid_upload", "the body must be multipart with a complete part named file: %.200v", err)
 	}
 	return table, err
 }

@@ -60,3 +60,11 @@ func Import(ctx context.Context, tx pgx.Tx, orgID uuid.UUID, members []api.Membe
 	live.RecordManagerChange(ctx, orgID, api.ResourceMembers, api.ResourceOnsite, api.ResourcePayroll)
 	return queries.InsertImportedMemberSites(ctx, assignments)
 }
+
+// LockRoster serializes the organization's imports and changes of a payroll id until tx ends. It precedes any member lock.
+func LockRoster(ctx context.Context, tx pgx.Tx, orgID uuid.UUID) error {
+	if err := db.New(tx).LockOrganizationRoster(ctx, orgID); err != nil {
+		return fmt.Errorf("lock roster of organization %s: %w", orgID, err)
+	}
+	return nil
+}

@@ -23,7 +23,8 @@ func Update(ctx context.Context, tx pgx.Tx, actor identity.Actor, memberID uuid.
 	if err != nil {
 		return err
 	}
-	row, err := Lock(ctx, tx, actor.OrgID, memberID)
+	payrollID := textinput.TrimOptional(update.PayrollID)
+	row, err := lockForUpdate(ctx, tx, actor.OrgID, memberID, payrollID)
 	if err != nil {
 		return err
 	}
@@ -36,7 +37,7 @@ func Update(ctx context.Context, tx pgx.Tx, actor identity.Actor, memberID uuid.
 		DisplayName:      displayName,
 		FirstName:        textinput.TrimOptional(update.FirstName),
 		LastName:         textinput.TrimOptional(update.LastName),
-		PayrollID:        textinput.TrimOptional(update.PayrollID),
+		PayrollID:        payrollID,
 		Role:             role,
 		IsAdmin:          isAdmin,
 		IsOvertimeExempt: update.IsOvertimeExempt,
@@ -49,6 +50,25 @@ func Update(ctx context.Context, tx pgx.Tx, actor identity.Actor, memberID uuid.
 		return nil
 	}
 	return ReplaceSites(ctx, tx, actor.OrgID, memberID, *update.SiteIds)
+}
+
+// lockForUpdate locks a member, and refuses a new payrollID that would pay two members as one. payrollID may be nil.
+func lockForUpdate(ctx context.Context, tx pgx.Tx, orgID, memberID uuid.UUID, payrollID *string) (db.Member, error) {
+	if payrollID == nil || *payrollID == "" {
+		return Lock(ctx, tx, orgID, memberID)
+	}
+	if err := LockRoster(ctx, tx, orgID); err != nil {
+		return db.Member{}, err
+	}
+	row, err := Lock(ctx, tx, orgID, memberID)
+	if err != nil || row.PayrollID == *payrollID {
+		return row, err
+	}
+	isTaken, err := db.New(tx).IsPayrollIDTaken(ctx, db.IsPayrollIDTakenParams{OrgID: orgID, PayrollID: *payrollID})
+	if err == nil && isTaken {
+		err = problem.NewConflict("payroll_id_taken", "payrollId %q belongs to another member", *payrollID).WithField("payrollId")
+	}
+	return row, err
 }
 
 // resolveAccess returns the role and admin flag that result from update. A change to staff clears the flag.

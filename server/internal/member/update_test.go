@@ -167,3 +167,45 @@ func TestMemberRoutesHideAnotherOrganization(t *testing.T) {
 		servertest.RequireProblem(t, response, http.StatusNotFound, "not_found")
 	}
 }
+
+func TestPayrollIDOfAnotherMemberIsRefused(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	manager := server.CreateManager()
+	servertest.RequireStatus(t, patchMember(manager, server.CreateStaff(), api.MemberUpdate{PayrollID: new("7")}), http.StatusOK)
+
+	response := patchMember(manager, server.CreateStaff(), api.MemberUpdate{PayrollID: new(" 7 ")})
+
+	require.Equal(t, "payrollId", (*servertest.RequireProblem(t, response, http.StatusConflict, "payroll_id_taken").Errors)[0].Field)
+}
+
+func TestMemberKeepsTheirOwnPayrollID(t *testing.T) {
+	t.Parallel()
+	manager := servertest.New(t).CreateManager()
+	servertest.RequireStatus(t, patchMember(manager, manager, api.MemberUpdate{PayrollID: new("7")}), http.StatusOK)
+
+	servertest.RequireStatus(t, patchMember(manager, manager, api.MemberUpdate{PayrollID: new("7")}), http.StatusOK)
+}
+
+func TestPayrollIDOfARemovedMemberIsFree(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	manager, removed := server.CreateManager(), server.CreateStaff()
+	server.Exec(`UPDATE members SET payroll_id = '7' WHERE id = $1`, removed.ID)
+	servertest.RequireStatus(t, manager.Delete("/members/"+removed.ID.String()), http.StatusNoContent)
+
+	servertest.RequireStatus(t, patchMember(manager, manager, api.MemberUpdate{PayrollID: new("7")}), http.StatusOK)
+}
+
+func TestConcurrentUpdatesGiveAPayrollIDToOneMember(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	manager := server.CreateManager()
+	members := []*servertest.Member{server.CreateStaff(), server.CreateStaff(), server.CreateStaff(), server.CreateStaff()}
+
+	responses := servertest.SendConcurrently(len(members), func(index int) servertest.Response {
+		return patchMember(manager, members[index], api.MemberUpdate{PayrollID: new("7")})
+	})
+
+	require.Equal(t, 1, servertest.CountStatus(responses, http.StatusOK))
+}
