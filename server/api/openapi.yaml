@@ -793,6 +793,7 @@ paths:
     patch:
       operationId: updateMember
       summary: Changes a member. Only an admin may change `role` or `isAdmin`.
+      description: A `payrollId` of another member who is not removed gets 409 `payroll_id_taken`.
       x-role: manager
       parameters:
         - { $ref: '#/components/parameters/Id' }

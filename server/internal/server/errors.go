@@ -32,7 +32,7 @@ func (s *Server) writeError(w http.ResponseWriter, r *http.Request, err error) {
 
 // writeDecodingError answers a request that the generated code could not bind to its Go types.
 func (s *Server) writeDecodingError(w http.ResponseWriter, r *http.Request, err error) {
-	s.writeError(w, r, problem.New(http.StatusBadRequest, "invalid_request", "%v", err))
+	s.writeError(w, r, problem.New(http.StatusBadRequest, "invalid_request", "%.300v", err))
 }
 
 func classifyError(err error) *problem.Error {

@@ -5,22 +5,52 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"mime"
 	"net/http"
+	"net/url"
 	"strings"
+	"time"
 	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
+	"github.com/google/uuid"
 
+	"arrivo/internal/calendar"
 	"arrivo/internal/problem"
 )
 
 const (
+	jsonMediaType    = "application/json"
 	maxJSONBodyBytes = 512 << 10
 	// maxUploadBodyBytes leaves room for the multipart framing around a 5 MB file.
 	maxUploadBodyBytes = 6 << 20
 )
+
+// schemaValidationOptions check each format with the parser that later binds it, whose own error would not name the field.
+var schemaValidationOptions = []openapi3.SchemaValidationOption{
+	openapi3.WithStringFormatValidators(map[string]openapi3.StringFormatValidator{
+		"uuid": newFormatValidator(uuid.Parse, "expected a UUID"),
+		"date": newFormatValidator(calendar.ParseDate,
+			fmt.Sprintf("expected YYYY-MM-DD in the years %d to %d", calendar.MinYear, calendar.MaxYear)),
+		"date-time": newFormatValidator(parseInstant, "expected an RFC 3339 instant with an offset"),
+	}),
+}
+
+func newFormatValidator[T any](parse func(string) (T, error), message string) openapi3.StringFormatValidator {
+	return openapi3.NewCallbackValidator(func(text string) error {
+		if _, err := parse(text); err != nil {
+			return errors.New(message) // The parser's error repeats text, which can be as large as the body.
+		}
+		return nil
+	})
+}
+
+func parseInstant(text string) (instant time.Time, err error) {
+	err = instant.UnmarshalText([]byte(text))
+	return instant, err
+}
 
 // validateRequest checks the parameters and body of r against the contract. An upload is left for its handler to stream.
 func validateRequest(w http.ResponseWriter, r *http.Request, route *routers.Route) error {
@@ -29,17 +59,17 @@ func validateRequest(w http.ResponseWriter, r *http.Request, route *routers.Rout
 	if isUpload {
 		r.Body = http.MaxBytesReader(w, r.Body, maxUploadBodyBytes)
 	} else if requestBody != nil {
-		if err := bufferJSONBody(w, r, requestBody.Value.Content.Get("application/json").Schema); err != nil {
+		if err := bufferJSONBody(w, r, requestBody.Value.Content.Get(jsonMediaType).Schema); err != nil {
 			return err
 		}
 	}
+	if err := checkQuery(r.URL.RawQuery); err != nil {
+		return err
+	}
 	pathParams := map[string]string{}
 	for _, parameter := range route.Operation.Parameters {
-		name := parameter.Value.Name
 		if parameter.Value.In == openapi3.ParameterInPath {
-			pathParams[name] = r.PathValue(name)
-		} else if value := r.URL.Query().Get(name); strings.ContainsRune(value, 0) || !utf8.ValidString(value) {
-			return problem.NewInvalid(name, "invalid_character", "%s must be UTF-8 without NUL characters", name)
+			pathParams[parameter.Value.Name] = r.PathValue(parameter.Value.Name)
 		}
 	}
 	err := openapi3filter.ValidateRequest(r.Context(), &openapi3filter.RequestValidationInput{
@@ -47,9 +77,10 @@ func validateRequest(w http.ResponseWriter, r *http.Request, route *routers.Rout
 		PathParams: pathParams,
 		Route:      route,
 		Options: &openapi3filter.Options{
-			AuthenticationFunc:  openapi3filter.NoopAuthenticationFunc,
-			ExcludeRequestBody:  isUpload,
-			SkipSettingDefaults: true,
+			AuthenticationFunc:      openapi3filter.NoopAuthenticationFunc,
+			ExcludeRequestBody:      isUpload,
+			SkipSettingDefaults:     true,
+			SchemaValidationOptions: schemaValidationOptions,
 		},
 	})
 	if err != nil {
@@ -58,8 +89,28 @@ func validateRequest(w http.ResponseWriter, r *http.Request, route *routers.Rout
 	return nil
 }
 
+// checkQuery refuses a malformed pair, which net/http would drop, and a repeated name, of which only one value is validated.
+func checkQuery(rawQuery string) error {
+	query, err := url.ParseQuery(rawQuery)
+	if err != nil {
+		return problem.New(http.StatusBadRequest, "invalid_request", "the query is malformed: %v", err)
+	}
+	for name, values := range query {
+		if len(values) > 1 {
+			return problem.NewInvalid(name, "invalid_request", "%s must occur once, got %d values", name, len(values))
+		}
+		if strings.ContainsRune(values[0], 0) || !utf8.ValidString(values[0]) {
+			return problem.NewInvalid(name, "invalid_character", "%s must be UTF-8 without NUL characters", name)
+		}
+	}
+	return nil
+}
+
 // bufferJSONBody reads the body within its size limit, and applies checkJSONBody.
 func bufferJSONBody(w http.ResponseWriter, r *http.Request, schema *openapi3.SchemaRef) error {
+	if mediaType, _, _ := mime.ParseMediaType(r.Header.Get("Content-Type")); mediaType != jsonMediaType {
+		return problem.New(http.StatusUnsupportedMediaType, "unsupported_media_type", "Content-Type must be %s", jsonMediaType)
+	}
 	body, err := io.ReadAll(http.MaxBytesReader(w, r.Body, maxJSONBodyBytes))
 	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
 		return err
