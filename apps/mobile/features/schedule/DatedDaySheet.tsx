@@ -4,13 +4,12 @@ import { DateTimeField } from '@/components/ui/DateTimeField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { getText } from '@/lib/i18n';
-import { useFormatter } from '@/lib/time/context';
 import { addDaysToDate } from '@/lib/time/dates';
-import { useNow } from '@/lib/time/useNow';
+import { useToday } from '@/lib/time/useToday';
 
-import type { DatedDay } from './scheduleDays';
+import type { DatedDay, ShiftValues } from './scheduleDays';
 import { ScheduleEditSheet } from './ScheduleEditSheet';
-import { DEFAULT_SHIFT_TIMES, ShiftFields, type ShiftValues } from './ShiftFields';
+import { ShiftFields } from './ShiftFields';
 
 const KINDS = ['shift', 'dayOff'] as const;
 
@@ -18,17 +17,19 @@ interface DatedDaySheetProps {
   memberId: string;
   /** Undefined adds a row. */
   day?: DatedDay;
+  defaultShift: ShiftValues;
+  assignedSiteIds: string[];
   onDismiss: () => void;
 }
 
-export function DatedDaySheet({ memberId, day, onDismiss }: DatedDaySheetProps) {
-  const today = useFormatter().getDate(useNow());
+export function DatedDaySheet({ memberId, day, defaultShift, assignedSiteIds, onDismiss }: DatedDaySheetProps) {
+  const today = useToday();
   const [date, setDate] = useState(day?.date ?? addDaysToDate(today, 1));
   const [kind, setKind] = useState<(typeof KINDS)[number]>(day && !day.start ? 'dayOff' : 'shift');
   const [values, setValues] = useState<ShiftValues>({
-    start: day?.start ?? DEFAULT_SHIFT_TIMES.start,
-    end: day?.end ?? DEFAULT_SHIFT_TIMES.end,
-    siteId: day?.siteId,
+    start: day?.start ?? defaultShift.start,
+    end: day?.end ?? defaultShift.end,
+    siteId: day?.start ? day.siteId : defaultShift.siteId,
   });
   const isValid = date >= today || date === day?.date;
 
@@ -55,7 +56,7 @@ export function DatedDaySheet({ memberId, day, onDismiss }: DatedDaySheetProps) 
         onChange={setDate}
         error={isValid ? undefined : getText('schedule.errors.pastDate')}
       />
-      {kind === 'shift' && <ShiftFields value={values} onChange={setValues} />}
+      {kind === 'shift' && <ShiftFields value={values} assignedSiteIds={assignedSiteIds} onChange={setValues} />}
     </ScheduleEditSheet>
   );
 }

@@ -26,6 +26,7 @@ import { useSchedule } from './queries';
 import { ScheduleDayRow } from './ScheduleDayRow';
 import { getDayKey, groupWeeklyShifts, listDatedDays, type DatedDay, type WeeklyShift } from './scheduleDays';
 import { formatWeekdays } from './scheduleText';
+import { getDefaultShift } from './shiftDefaults';
 import { WeekChart } from './WeekChart';
 import { WeeklyShiftSheet } from './WeeklyShiftSheet';
 
@@ -110,9 +111,15 @@ export function ScheduleScreen() {
   const query = useSchedule(memberId);
   const overview = useMemberOverview(memberId).data;
   const zoneNote = useFormatter().getZoneNote(useNow());
+  const { weekStartDay } = useMe().organization;
   const [sheet, setSheet] = useState<OpenSheet>();
   const member = overview?.member;
-  const sheetProps = { memberId, onDismiss: () => setSheet(undefined) };
+  const sheetProps = {
+    memberId,
+    defaultShift: getDefaultShift(groupWeeklyShifts(query.data ?? [], weekStartDay)),
+    assignedSiteIds: member?.siteIds ?? [],
+    onDismiss: () => setSheet(undefined),
+  };
 
   return (
     <DetailScreen

@@ -2,21 +2,25 @@ import { DateTimeField } from '@/components/ui/DateTimeField';
 import { EqualColumns } from '@/components/ui/EqualColumns';
 import { SelectField } from '@/components/ui/SelectField';
 import { Text } from '@/components/ui/Text';
+import { moveSitesToStart } from '@/features/site/siteSearch';
 import { useSites } from '@/features/site/useSites';
 import { getText } from '@/lib/i18n';
 import { formatDuration } from '@/lib/time/formatter';
 
-import { countShiftMinutes, isOvernight, type ShiftTimes } from './scheduleDays';
+import { countShiftMinutes, isOvernight, type ShiftValues } from './scheduleDays';
 
-export interface ShiftValues extends ShiftTimes {
-  siteId?: string;
+interface ShiftFieldsProps {
+  value: ShiftValues;
+  /** The member's sites, which are offered first. */
+  assignedSiteIds: string[];
+  onChange: (value: ShiftValues) => void;
 }
 
-export const DEFAULT_SHIFT_TIMES: ShiftTimes = { start: '09:00', end: '17:00' };
-
 /** The start, end and site of a weekly or dated shift. */
-export function ShiftFields({ value, onChange }: { value: ShiftValues; onChange: (value: ShiftValues) => void }) {
-  const sites = (useSites().data ?? []).filter((site) => site.status === 'active' || site.id === value.siteId);
+export function ShiftFields({ value, assignedSiteIds, onChange }: ShiftFieldsProps) {
+  const sites = moveSitesToStart(useSites().data ?? [], assignedSiteIds).filter(
+    (site) => site.status === 'active' || site.id === value.siteId,
+  );
   const duration = formatDuration(countShiftMinutes(value));
 
   return (

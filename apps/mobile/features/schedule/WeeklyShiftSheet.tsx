@@ -8,23 +8,23 @@ import { getText } from '@/lib/i18n';
 import { toggleValue } from '@/lib/selection';
 import { formatWeekday } from '@/lib/time/formatter';
 
-import { expandWeeklyShift, listWeekdays, type WeeklyShift } from './scheduleDays';
+import { expandWeeklyShift, listWeekdays, type ShiftValues, type WeeklyShift } from './scheduleDays';
 import { ScheduleEditSheet } from './ScheduleEditSheet';
-import { DEFAULT_SHIFT_TIMES, ShiftFields, type ShiftValues } from './ShiftFields';
-
-const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
+import { ShiftFields } from './ShiftFields';
 
 interface WeeklyShiftSheetProps {
   memberId: string;
   /** Undefined adds a shift. */
   shift?: WeeklyShift;
+  defaultShift: WeeklyShift;
+  assignedSiteIds: string[];
   onDismiss: () => void;
 }
 
-export function WeeklyShiftSheet({ memberId, shift, onDismiss }: WeeklyShiftSheetProps) {
+export function WeeklyShiftSheet({ memberId, shift, defaultShift, assignedSiteIds, onDismiss }: WeeklyShiftSheetProps) {
   const { weekStartDay } = useMe().organization;
-  const [weekdays, setWeekdays] = useState(shift?.weekdays ?? MONDAY_TO_FRIDAY);
-  const [values, setValues] = useState<ShiftValues>(shift ?? DEFAULT_SHIFT_TIMES);
+  const [weekdays, setWeekdays] = useState((shift ?? defaultShift).weekdays);
+  const [values, setValues] = useState<ShiftValues>(shift ?? defaultShift);
   const isValid = weekdays.length > 0;
 
   return (
@@ -50,7 +50,7 @@ export function WeeklyShiftSheet({ memberId, shift, onDismiss }: WeeklyShiftShee
           ))}
         </View>
       </Field>
-      <ShiftFields value={values} onChange={setValues} />
+      <ShiftFields value={values} assignedSiteIds={assignedSiteIds} onChange={setValues} />
     </ScheduleEditSheet>
   );
 }

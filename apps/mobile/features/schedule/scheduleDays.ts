@@ -7,10 +7,13 @@ export interface ShiftTimes {
   end: string;
 }
 
-/** The weekday rows that share their times and site. The editor treats them as one shift. */
-export interface WeeklyShift extends ShiftTimes {
-  weekdays: number[];
+export interface ShiftValues extends ShiftTimes {
   siteId?: string;
+}
+
+/** The weekday rows that share their times and site. The editor treats them as one shift. */
+export interface WeeklyShift extends ShiftValues {
+  weekdays: number[];
 }
 
 export type DatedDay = ScheduleDay & { date: string };
