@@ -1,6 +1,8 @@
+import type { Site } from '@arrivo/api-client';
 import { View } from 'react-native';
 
 import { ListCardSegment } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 
@@ -9,7 +11,7 @@ import type { OnSiteItem } from './listItems';
 import { MemberCountBadge } from './MemberCountBadge';
 import { PresentMemberRow } from './PresentMemberRow';
 
-export function OnSiteListItem({ item }: { item: OnSiteItem }) {
+export function OnSiteListItem({ item, onSelectSite }: { item: OnSiteItem; onSelectSite: (site: Site) => void }) {
   switch (item.type) {
     case 'site':
       return (
@@ -26,6 +28,18 @@ export function OnSiteListItem({ item }: { item: OnSiteItem }) {
       return (
         <ListCardSegment isFirst={false} isLast={item.isLast}>
           <PresentMemberRow member={item.member} />
+        </ListCardSegment>
+      );
+    case 'siteSummary':
+      return (
+        <ListCardSegment isFirst={item.isFirst} isLast={item.isLast}>
+          <Row
+            title={item.site.name}
+            subtitle={item.site.addressText}
+            trailing={<MemberCountBadge count={item.memberCount} />}
+            hasChevron={false}
+            onPress={() => onSelectSite(item.site)}
+          />
         </ListCardSegment>
       );
     case 'section':

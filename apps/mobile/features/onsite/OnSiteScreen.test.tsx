@@ -175,6 +175,19 @@ test('opens the members of a site from the map', async () => {
   expect(screen.queryByText('Priya Nair')).toBeNull();
 });
 
+test('mounts only the visible rows of 500 sites below the map', async () => {
+  const sites = Array.from({ length: 500 }, (_, index) => ({
+    site: { ...DEPOT, id: `site-${index}`, name: `Hub ${index}` },
+    members: [],
+  }));
+  await openScreen({ ...createReport([]), sites });
+
+  await pressButton('Show map');
+
+  expect(screen.getByText(/The map shows the 50 busiest sites/)).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: /^Hub \d/ }).length).toBeLessThan(50);
+});
+
 test('offers no map in a build without one', async () => {
   await openScreen(createReport([]), { hasMap: false });
 

@@ -14,7 +14,7 @@ import { useAdapters } from '@/lib/adapters/context';
 import { getText } from '@/lib/i18n';
 import { useFormatter } from '@/lib/time/context';
 
-import { countMembers, listOnSiteItems } from './listItems';
+import { countMembers, listOnSiteItems, listSiteSummaryItems } from './listItems';
 import { NobodyOnSite } from './NobodyOnSite';
 import { OnSiteListItem } from './OnSiteListItem';
 import { OnSiteMap } from './OnSiteMap';
@@ -22,7 +22,7 @@ import { useOnSite } from './queries';
 import { useMomentFormat } from './useMomentFormat';
 
 /** A smaller team is quicker to scroll than to search. */
-const MIN_MEMBERS_FOR_SEARCH = 15;
+const MIN_MEMBER_COUNT_FOR_SEARCH = 15;
 
 function useSubtitle(report: OnSite | undefined, hasError: boolean): string | undefined {
   const isLive = useIsLive() && !hasError;
@@ -54,10 +54,10 @@ export function OnSiteScreen() {
   const canShowMap = useAdapters().MapView !== undefined && report !== undefined && report.sites.length > 0;
   const isMapShown = canShowMap && isMapSelected;
   const counts = useMemo(() => report && countMembers(report), [report]);
-  const items = useMemo(
-    () => (report && !isMapShown ? listOnSiteItems(report, appliedSearchText) : []),
-    [report, isMapShown, appliedSearchText],
-  );
+  const items = useMemo(() => {
+    if (!report) return [];
+    return isMapShown ? listSiteSummaryItems(report) : listOnSiteItems(report, appliedSearchText);
+  }, [report, isMapShown, appliedSearchText]);
 
   function showSiteMembers(site: Site) {
     setSearchText(site.name);
@@ -68,13 +68,13 @@ export function OnSiteScreen() {
     const isSearching = appliedSearchText !== '';
     return (
       <>
-        {((counts?.total ?? 0) >= MIN_MEMBERS_FOR_SEARCH || searchText !== '') && (
+        {((counts?.total ?? 0) >= MIN_MEMBER_COUNT_FOR_SEARCH || searchText !== '') && (
           <SearchField label={getText('onsite.search')} value={searchText} onChange={setSearchText} />
         )}
         {!isSearching && counts?.present === 0 && <NobodyOnSite report={data} />}
         {isSearching && items.length === 0 && (
           <Text color="secondary" className="py-6 text-center">
-            {getText('ui.noMatches')}
+            {getText('onsite.noMatches')}
           </Text>
         )}
       </>
@@ -101,13 +101,11 @@ export function OnSiteScreen() {
         items,
         getKey: (item) => item.key,
         getItemType: (item) => item.type,
-        renderItem: (item) => <OnSiteListItem item={item} />,
+        renderItem: (item) => <OnSiteListItem item={item} onSelectSite={showSiteMembers} />,
       }}
     >
       <QueryView query={query} skeleton={<RowsSkeleton />}>
-        {(data) =>
-          isMapShown ? <OnSiteMap sites={data.sites} onSelectSite={showSiteMembers} /> : renderListHeader(data)
-        }
+        {(data) => (isMapShown ? <OnSiteMap sites={data.sites} /> : renderListHeader(data))}
       </QueryView>
     </TabScreen>
   );

@@ -1,4 +1,4 @@
-import type { AbsenceStatus, AbsentMember, OnSite, PresentMember } from '@arrivo/api-client';
+import type { AbsenceStatus, AbsentMember, OnSite, PresentMember, Site } from '@arrivo/api-client';
 
 import { getText, type TextKey } from '@/lib/i18n';
 import { includesSearchText } from '@/lib/search';
@@ -6,6 +6,7 @@ import { includesSearchText } from '@/lib/search';
 export type OnSiteItem = { key: string } & (
   | { type: 'site'; name: string; memberCount: number }
   | { type: 'present'; member: PresentMember; isLast: boolean }
+  | { type: 'siteSummary'; site: Site; memberCount: number; isFirst: boolean; isLast: boolean }
   | { type: 'section'; title: string }
   | { type: 'absent'; member: AbsentMember; siteName?: string; isFirst: boolean; isLast: boolean }
 );
@@ -75,4 +76,16 @@ export function listOnSiteItems(report: OnSite, searchText: string): OnSiteItem[
   const matchesSearch: SearchPredicate = (memberName, siteName = '') =>
     searchText === '' || includesSearchText(memberName, searchText) || includesSearchText(siteName, searchText);
   return [...listPresenceItems(report, matchesSearch), ...listAbsenceItems(report, matchesSearch)];
+}
+
+/** Returns the rows below the map, one for each site. */
+export function listSiteSummaryItems({ sites }: OnSite): OnSiteItem[] {
+  return sites.map(({ site, members }, index) => ({
+    key: site.id,
+    type: 'siteSummary',
+    site,
+    memberCount: members.length,
+    isFirst: index === 0,
+    isLast: index === sites.length - 1,
+  }));
 }

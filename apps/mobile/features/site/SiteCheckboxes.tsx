@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { getText } from '@/lib/i18n';
 import { toggleValue } from '@/lib/selection';
 
-import { filterSites, MIN_SEARCHABLE_SITE_COUNT } from './siteSearch';
+import { filterSites, MIN_SEARCHABLE_SITE_COUNT, moveSitesToStart } from './siteSearch';
 import { useSites } from './useSites';
 
 /** The rest are reached by searching. */
@@ -33,7 +33,9 @@ export function useSiteSummary(siteIds: string[]): string {
 
 function SiteOptions({ sites, value, onChange }: SiteCheckboxesProps & { sites: Site[] }) {
   const [search, setSearch] = useState('');
-  const matches = filterSites(sites, search);
+  // The order follows the initial value, so that a row does not move when it is pressed.
+  const [initialSiteIds] = useState(value);
+  const matches = filterSites(moveSitesToStart(sites, initialSiteIds), search);
   if (sites.length === 0) return <Notice message={getText('sites.picker.empty')} />;
 
   return (

@@ -5,6 +5,9 @@ import { useAdapters } from '@/lib/adapters/context';
 import { getText } from '@/lib/i18n';
 import { useColors } from '@/lib/theme/useTheme';
 
+/** A map with more pins than this is unreadable and slow. */
+export const MAX_MAPPED_SITE_COUNT = 50;
+
 /** A static map of sites with their geofences. Renders nothing in a build without a map. */
 export function SitesMap({ sites }: { sites: Site[] }) {
   const { MapView } = useAdapters();

@@ -62,7 +62,7 @@ function createSiteSchema() {
 
 type EditableSite = Pick<Site, 'name' | 'addressText' | 'lat' | 'lng' | 'radiusM'>;
 
-export function getSiteFormValues(site?: EditableSite) {
+function getSiteFormValues(site?: EditableSite) {
   return {
     name: site?.name ?? '',
     addressText: site?.addressText ?? '',

@@ -11,23 +11,26 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { useMe } from '@/features/session/context';
 import { SiteRow } from '@/features/site/SiteRow';
 import { filterSites, MIN_SEARCHABLE_SITE_COUNT } from '@/features/site/siteSearch';
-import { SitesMap } from '@/features/site/SitesMap';
+import { MAX_MAPPED_SITE_COUNT, SitesMap } from '@/features/site/SitesMap';
 import { useSites } from '@/features/site/useSites';
 import { useAdapters } from '@/lib/adapters/context';
 import { getText } from '@/lib/i18n';
 
 import { TeamActions } from './TeamActions';
 
-/** A small map with more pins than this is unreadable and slow. */
-const MAX_MAPPED_SITE_COUNT = 50;
-
 function NoSites({ isSearching }: { isSearching: boolean }) {
   const reason = isSearching ? 'search' : 'none';
+  const importAction = {
+    label: getText('sites.list.import'),
+    icon: 'cloud-upload-outline',
+    onPress: () => router.push('/import?kind=sites'),
+  } as const;
   return (
     <EmptyState
       icon={isSearching ? 'search' : 'location-outline'}
       title={getText(`sites.empty.${reason}.title`)}
       message={getText(`sites.empty.${reason}.message`)}
+      action={isSearching ? undefined : importAction}
     />
   );
 }
@@ -70,7 +73,11 @@ export function SitesTab({ sectionControl }: { sectionControl: ReactNode }) {
         ),
       }}
       onRefresh={query.refetch}
-      footer={<Button icon="add" label={getText('sites.form.addTitle')} onPress={() => router.push('/sites/new')} />}
+      footer={
+        search === '' && (
+          <Button icon="add" label={getText('sites.form.addTitle')} onPress={() => router.push('/sites/new')} />
+        )
+      }
     >
       <QueryView query={query} skeleton={<RowsSkeleton />}>
         {() => sites.length === 0 && <NoSites isSearching={search !== ''} />}

@@ -6,6 +6,8 @@ export const onsite = {
   showMap: 'Show map',
   showList: 'Show list',
   mapLabel: 'Map of your sites with the number of people at each',
+  mapLimit: 'The map shows the %{limit} busiest sites. All of them are listed below.',
+  noMatches: 'Nobody found by that name, or at that site today.',
   search: 'Search people or sites',
   noSite: 'No site',
   memberCount: { one: '1 person clocked in', other: '%{count} people clocked in' },

@@ -8,6 +8,8 @@ export const onsite: typeof english = {
   showMap: 'Ver mapa',
   showList: 'Ver lista',
   mapLabel: 'Mapa de tus sitios con el número de personas en cada uno',
+  mapLimit: 'El mapa muestra los %{limit} sitios con más personas. Abajo están todos.',
+  noMatches: 'No hay nadie con ese nombre, ni en ese sitio hoy.',
   search: 'Buscar personas o sitios',
   noSite: 'Sin sitio',
   memberCount: { one: '1 persona presente', other: '%{count} personas presentes' },
