@@ -93,6 +93,40 @@ test('an admin supplies the values that an export lacks, from the export screen'
   expect(text).toContain('HB,20270214,0042,39.00,0.00,,');
 });
 
+test('the export screen opens on the format that was last shared', async ({ phone, company }) => {
+  await company.setTime('2027-02-15 09:00');
+  await punchFirstWeek(company);
+  await phone.signIn('dana', '/payroll/2027-02-01/export');
+  await selectFormat(phone, 'All shifts');
+  await shareFile(phone);
+
+  await phone.install('/payroll/2027-02-01/export');
+
+  await expect(phone.page.getByRole('radio', { name: 'All shifts' })).toBeChecked();
+});
+
+test('the close summary leads back to the people who have not confirmed', async ({ phone, company }) => {
+  await company.setTime('2027-02-15 09:00');
+  await punchFirstWeek(company);
+  await phone.signIn('dana', PAYROLL_URL);
+  await phone.pressButton('Close period');
+
+  await phone.pressButton(/Not confirmed/);
+
+  await expect(phone.getText('Remind 1')).toBeVisible();
+});
+
+test('a payroll id that another member has is refused under its field', async ({ phone, company }) => {
+  const [dana, maya] = [await company.connectAs('dana'), await company.connectAs('maya')];
+  await dana.patch('/members/{id}', { path: { id: dana.memberId }, body: { payrollId: '0042' } });
+  await phone.signIn('dana', `/members/${maya.memberId}/payroll`);
+
+  await phone.getField('Payroll ID').fill('0042');
+  await phone.pressButton('Save');
+
+  await expect(phone.getText('Someone else already has this payroll ID.')).toBeVisible();
+});
+
 test('a reminder reaches the member who has not confirmed', async ({ phone, company }) => {
   await company.setTime('2027-02-14 09:00');
   await punchFirstWeek(company);

@@ -5,7 +5,6 @@ import { useForm, type Control } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { DetailScreen } from '@/components/ui/DetailScreen';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { FormError, FormSelectField, FormTextField } from '@/components/ui/FormFields';
 import { IconTile } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -18,6 +17,7 @@ import { showSubmitError } from '@/lib/form/showSubmitError';
 import { getText } from '@/lib/i18n';
 import { formatWeekday } from '@/lib/time/formatter';
 
+import { AdminOnlyScreen } from './AdminOnlyScreen';
 import { PayPeriodFields } from './PayPeriodFields';
 import { useUpdateOrganization } from './queries';
 import {
@@ -122,14 +122,5 @@ function SettingsForm() {
 }
 
 export function SettingsScreen() {
-  if (useMe().member.isAdmin) return <SettingsForm />;
-  return (
-    <DetailScreen accent="manager" title={getText('settings.title')}>
-      <EmptyState
-        icon="lock-closed-outline"
-        title={getText('settings.adminOnly.title')}
-        message={getText('settings.adminOnly.message')}
-      />
-    </DetailScreen>
-  );
+  return useMe().member.isAdmin ? <SettingsForm /> : <AdminOnlyScreen title={getText('settings.title')} />;
 }

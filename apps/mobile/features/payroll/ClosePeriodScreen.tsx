@@ -22,12 +22,12 @@ const ERROR_TEXTS: ErrorTexts = {
 };
 
 function CloseFooter({ report }: { report: PayrollReport }) {
-  const close = useClosePeriod(report.periodStart);
+  const closeMutation = useClosePeriod(report.periodStart);
   const openExport = () => router.replace(`/payroll/${report.periodStart}/export`);
 
   async function closePeriod() {
     try {
-      await close.mutateAsync();
+      await closeMutation.mutateAsync();
       showSnackbar(getText('payroll.close.done'));
       openExport();
     } catch (error) {

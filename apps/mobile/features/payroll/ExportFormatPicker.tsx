@@ -5,8 +5,8 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getText } from '@/lib/i18n';
 
-const SPREADSHEET_FORMATS = ['summary', 'entries'] as const;
-const VENDOR_FORMATS = ['gusto', 'adp', 'paychex'] as const;
+export const SPREADSHEET_FORMATS = ['summary', 'entries'] as const;
+export const VENDOR_FORMATS = ['gusto', 'adp', 'paychex'] as const;
 
 interface ExportFormatPickerProps {
   value: PayrollExportFormat;

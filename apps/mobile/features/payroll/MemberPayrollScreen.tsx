@@ -74,7 +74,7 @@ function MemberPayrollForm({ member }: { member: Member }) {
       showSnackbar(getText('payroll.details.saved'));
       leaveForm();
     } catch (error) {
-      showSubmitError(form, error);
+      showSubmitError(form, error, { payroll_id_taken: 'payroll.details.payrollIdTaken' });
     }
   }
 

@@ -16,13 +16,13 @@ const REMINDER_ERROR_TEXTS: ErrorTexts = {
 };
 
 export function PayrollActions({ report }: { report: PayrollReport }) {
-  const reminder = useSendReminder(report.periodStart);
+  const reminderMutation = useSendReminder(report.periodStart);
   const { awaitingCount } = countConfirmations(report);
   const canRemind = awaitingCount > 0 && (report.status === 'lastDay' || report.status === 'ended');
 
   async function sendReminder() {
     try {
-      const { memberCount } = await reminder.mutateAsync();
+      const { memberCount } = await reminderMutation.mutateAsync();
       showSnackbar(getText('payroll.remind.sent', { count: memberCount }));
     } catch (error) {
       showSnackbar(getErrorMessage(error, REMINDER_ERROR_TEXTS));

@@ -3,12 +3,12 @@ import { useForm, type Control } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { FormError, FormTextField } from '@/components/ui/FormFields';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { showSnackbar } from '@/components/ui/snackbar';
 import { Text } from '@/components/ui/Text';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { AdminOnlyScreen } from '@/features/organization/AdminOnlyScreen';
 import { useUpdateOrganization } from '@/features/organization/queries';
 import { useMe } from '@/features/session/context';
 import { showSubmitError } from '@/lib/form/showSubmitError';
@@ -96,14 +96,9 @@ function PayrollSettingsForm() {
 }
 
 export function PayrollSettingsScreen() {
-  if (useMe().member.isAdmin) return <PayrollSettingsForm />;
-  return (
-    <DetailScreen accent="manager" title={getText('payroll.settings.title')}>
-      <EmptyState
-        icon="lock-closed-outline"
-        title={getText('payroll.settings.adminOnly.title')}
-        message={getText('payroll.settings.adminOnly.message')}
-      />
-    </DetailScreen>
+  return useMe().member.isAdmin ? (
+    <PayrollSettingsForm />
+  ) : (
+    <AdminOnlyScreen title={getText('payroll.settings.title')} />
   );
 }

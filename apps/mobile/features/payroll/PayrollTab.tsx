@@ -75,7 +75,7 @@ export function PayrollTab({ sectionControl }: { sectionControl: ReactNode }) {
   return (
     <TabScreen
       accent="manager"
-      title={getText('payroll.title')}
+      title={getText('ui.tabs.team')}
       subtitle={getText('payroll.period', {
         dates: report ? formatDateRange(report.periodStart, report.periodEnd) : '',
       })}
@@ -87,7 +87,7 @@ export function PayrollTab({ sectionControl }: { sectionControl: ReactNode }) {
         </>
       }
       onRefresh={() => query.refetch()}
-      footer={activeReport && <PayrollActions report={activeReport} />}
+      footer={activeReport && searchText === '' && <PayrollActions report={activeReport} />}
       list={{
         items,
         getKey: (item) => item.key,

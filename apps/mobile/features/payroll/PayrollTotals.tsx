@@ -1,6 +1,8 @@
 import type { PayrollReport } from '@arrivo/api-client';
+import { useState } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -9,6 +11,7 @@ import { getText } from '@/lib/i18n';
 import { formatDuration, formatSignedDuration } from '@/lib/time/formatter';
 
 import { PAY_TYPES, sumPayTypes, sumTimeOffMinutes } from './payTypes';
+import { collapseRows } from './reportItems';
 
 function AmountLine({ label, amount, isEmphasized }: { label: string; amount: string; isEmphasized?: boolean }) {
   return (
@@ -51,14 +54,24 @@ export function TotalsCard({ report }: { report: PayrollReport }) {
 }
 
 function SiteHoursCard({ report }: { report: PayrollReport }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const sites = isExpanded ? report.sites : collapseRows(report.sites);
   return (
     <Card>
-      {report.sites.map(({ siteId, name, totalMinutes }) => (
+      {sites.map(({ siteId, name, totalMinutes }) => (
         <View key={siteId ?? ''} className="gap-1.5">
           <AmountLine label={name || getText('payroll.totals.noSite')} amount={formatDuration(totalMinutes)} />
           <ProgressBar fraction={totalMinutes / report.totalMinutes} />
         </View>
       ))}
+      {sites.length < report.sites.length && (
+        <Button
+          variant="text"
+          isCompact
+          label={getText('payroll.totals.showAllSites', { total: report.sites.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </Card>
   );
 }

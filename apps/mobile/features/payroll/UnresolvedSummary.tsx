@@ -1,14 +1,16 @@
 import type { PayrollIssueKind, PayrollMember, PayrollReport } from '@arrivo/api-client';
+import { router } from 'expo-router';
 
 import { ListCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useMe } from '@/features/session/context';
 import { getText } from '@/lib/i18n';
 
 import { isAwaitingConfirmation } from './confirmation';
-import { ISSUE_STYLES } from './issues';
+import { getIssueHref, ISSUE_STYLES } from './issues';
 
 const MAX_NAME_COUNT = 3;
 const STYLES = { ...ISSUE_STYLES, awaiting: { tone: 'neutral', icon: 'person' } } as const;
@@ -35,7 +37,17 @@ function describeMembers(members: PayrollMember[]): string {
   return members.map((member) => member.displayName).join(', ');
 }
 
+/** Opens the fix when the group has a single one, and otherwise the report, which lists each member. */
+function openGroup({ kind, members }: UnresolvedGroup, ownMemberId: string): void {
+  const member = members.length === 1 ? members[0] : undefined;
+  const issue = member?.issues.find((candidate) => candidate.kind === kind);
+  if (kind === 'pendingCorrection') router.dismissTo('/approvals?kind=correction');
+  else if (member && issue) router.push(getIssueHref(issue, member.memberId, member.memberId === ownMemberId));
+  else router.dismissTo('/team?section=payroll');
+}
+
 export function UnresolvedSummary({ groups }: { groups: UnresolvedGroup[] }) {
+  const ownMemberId = useMe().member.id;
   if (groups.length === 0) return <Notice tone="success" message={getText('payroll.close.ready')} />;
   return (
     <>
@@ -47,6 +59,7 @@ export function UnresolvedSummary({ groups }: { groups: UnresolvedGroup[] }) {
             leading={<IconTile name={STYLES[kind].icon} tone={STYLES[kind].tone} />}
             title={getText(`payroll.close.items.${kind}`)}
             subtitle={`${describeMembers(members)}\n${getText(`payroll.close.effects.${kind}`)}`}
+            onPress={() => openGroup({ kind, members }, ownMemberId)}
           />
         ))}
       </ListCard>

@@ -1,5 +1,6 @@
 import type { PayrollExportFormat } from '@arrivo/api-client';
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { useApi } from '@/lib/api/context';
 import { useApiMutation } from '@/lib/api/useApiMutation';
@@ -18,6 +19,8 @@ export function usePayrollReport(periodStart: string | undefined) {
   return useQuery({
     queryKey: ['payroll', 'report', periodStart],
     queryFn: periodStart ? () => api.get('/payroll/{periodStart}', { path: { periodStart } }) : skipToken,
+    // Every punch invalidates the report, and a tab stays mounted behind the others.
+    subscribed: useIsFocused(),
   });
 }
 

@@ -21,6 +21,11 @@ export type ReportRow = { key: string } & (
 export type ReportItem =
   { key: string; type: 'heading'; title: string } | (ReportRow & { isFirst: boolean; isLast: boolean });
 
+/** Returns the rows that a collapsed section shows. A single extra row is shown, since "Show all" would take its space. */
+export function collapseRows<Row>(rows: Row[]): Row[] {
+  return rows.length > COLLAPSED_ROW_COUNT + 1 ? rows.slice(0, COLLAPSED_ROW_COUNT) : rows;
+}
+
 export function hasActivity(member: PayrollMember): boolean {
   return member.totalMinutes + sumTimeOffMinutes(member) + member.adjustments.length + member.issues.length > 0;
 }
@@ -57,9 +62,9 @@ export function listReportItems(report: PayrollReport, searchText: string, expan
   return SECTIONS.flatMap((section): ReportItem[] => {
     const allRows = listRows(section, members, report);
     if (allRows.length === 0) return [];
-    const isCollapsed = allRows.length > COLLAPSED_ROW_COUNT + 1 && !expandedSections.includes(section);
+    const visibleRows = expandedSections.includes(section) ? allRows : collapseRows(allRows);
     const showAllRow: ReportRow = { key: `${section} showAll`, type: 'showAll', section, rowCount: allRows.length };
-    const rows = isCollapsed ? [...allRows.slice(0, COLLAPSED_ROW_COUNT), showAllRow] : allRows;
+    const rows = visibleRows.length < allRows.length ? [...visibleRows, showAllRow] : allRows;
     const title = getText(section === 'adjustments' ? 'payroll.totals.adjustments' : `payroll.sections.${section}`);
     return [
       { key: section, type: 'heading', title },

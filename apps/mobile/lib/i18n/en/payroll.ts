@@ -1,5 +1,4 @@
 export const payroll = {
-  title: 'Team',
   period: 'Pay period %{dates}',
   previousPeriod: 'Earlier pay period',
   nextPeriod: 'Later pay period',
@@ -23,6 +22,7 @@ export const payroll = {
     worked: 'Hours worked',
     adjustments: 'Late changes to closed periods',
     timeOff: 'Time off',
+    showAllSites: 'Show all %{total} sites',
     bySite: 'Hours by site',
     noSite: 'No site',
   },
@@ -109,6 +109,7 @@ export const payroll = {
     notClosed: 'This period isn’t closed, so its hours can still change. Close it before you run payroll.',
     blocked: 'Add the missing details, listed under the formats.',
     missing: 'Missing details',
+    importIds: 'Import payroll IDs from a file',
     askAdmin: 'Ask an admin to add this.',
     formats: {
       summary: 'Summary',
@@ -136,7 +137,6 @@ export const payroll = {
   settings: {
     title: 'Payroll settings',
     summary: 'Overtime and export codes',
-    adminOnly: { title: 'Only admins can change this', message: 'Ask an admin to change overtime or export codes.' },
     overtime: 'Overtime',
     rules: { none: 'No overtime', weekly: 'Weekly', california: 'California' },
     ruleDescriptions: {
@@ -162,6 +162,7 @@ export const payroll = {
     title: 'Payroll details',
     payrollId: 'Payroll ID',
     payrollIdHint: 'Their employee ID or file number in your payroll system, with any leading zeros.',
+    payrollIdTaken: 'Someone else already has this payroll ID.',
     firstName: 'First name',
     lastName: 'Last name',
     nameHint: 'As written in your payroll system.',

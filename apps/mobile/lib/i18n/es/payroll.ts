@@ -1,7 +1,6 @@
 import type { payroll as english } from '../en/payroll';
 
 export const payroll: typeof english = {
-  title: 'Equipo',
   period: 'Período %{dates}',
   previousPeriod: 'Período de pago anterior',
   nextPeriod: 'Período de pago siguiente',
@@ -25,6 +24,7 @@ export const payroll: typeof english = {
     worked: 'Horas trabajadas',
     adjustments: 'Cambios en períodos cerrados',
     timeOff: 'Ausencias',
+    showAllSites: 'Ver los %{total} sitios',
     bySite: 'Horas por sitio',
     noSite: 'Sin sitio',
   },
@@ -111,6 +111,7 @@ export const payroll: typeof english = {
     notClosed: 'Este período no está cerrado y sus horas aún pueden cambiar. Ciérralo antes de procesar la nómina.',
     blocked: 'Agrega los datos que faltan, indicados debajo de los formatos.',
     missing: 'Datos que faltan',
+    importIds: 'Importar los ID de nómina desde un archivo',
     askAdmin: 'Pide a un administrador que lo agregue.',
     formats: {
       summary: 'Resumen',
@@ -138,10 +139,6 @@ export const payroll: typeof english = {
   settings: {
     title: 'Ajustes de nómina',
     summary: 'Horas extra y códigos de exportación',
-    adminOnly: {
-      title: 'Solo los administradores pueden cambiar esto',
-      message: 'Pide a un administrador que cambie las horas extra o los códigos de exportación.',
-    },
     overtime: 'Horas extra',
     rules: { none: 'Sin horas extra', weekly: 'Semanal', california: 'California' },
     ruleDescriptions: {
@@ -168,6 +165,7 @@ export const payroll: typeof english = {
     title: 'Datos de nómina',
     payrollId: 'ID de nómina',
     payrollIdHint: 'Su número de empleado o de expediente en tu sistema de nómina, con los ceros iniciales.',
+    payrollIdTaken: 'Otra persona ya tiene este ID de nómina.',
     firstName: 'Nombre',
     lastName: 'Apellido',
     nameHint: 'Como figura en tu sistema de nómina.',
