@@ -56,3 +56,12 @@ defineScreen('onsite-long-names', async ({ phone, company }) => {
   await phone.signIn('dana', '/onsite');
   await expect(phone.getText(displayName)).toBeVisible();
 });
+
+test.describe(() => {
+  test.use({ organizationKind: 'demo' });
+
+  defineScreen('onsite-demo', async ({ phone }) => {
+    await phone.signIn('dana', '/onsite');
+    await expect(phone.getText(/^Live/)).toBeVisible();
+  });
+});

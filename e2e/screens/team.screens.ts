@@ -48,6 +48,28 @@ defineScreen('team-members-error', async ({ phone }) => {
   await expect(phone.getText('That didn’t load')).toBeVisible();
 });
 
+defineScreen('team-members-offline', async ({ phone }) => {
+  await phone.signIn('dana', '/team');
+  await expect(phone.getText('Maya Chen')).toBeVisible();
+  await phone.control('setOnline', false);
+  await phone.getField('Search by name or email').fill('maya');
+  await expect(phone.getText('You’re offline')).toBeVisible();
+});
+
+defineScreen('team-member-loading', async ({ phone, company }) => {
+  await phone.breakRequests(/\/overview$/, 'hang');
+  await phone.signIn('dana', `/members/${(await company.connectAs('maya')).memberId}`);
+  await expect(phone.getText('Team member')).toBeVisible();
+});
+
+defineScreen('team-schedule-offline', async ({ phone, company }) => {
+  await openMemberScreen(phone, company, '/schedule');
+  await phone.pressButton(/^Mon – Wed/);
+  await phone.control('setOnline', false);
+  await phone.pressButton('Save');
+  await expect(phone.page.getByRole('alert').last()).toBeVisible();
+});
+
 defineScreen('team-member', async ({ phone, company }) => {
   await openMemberScreen(phone, company);
   await expect(phone.getText(/Mon – Wed/)).toBeVisible();
@@ -130,6 +152,15 @@ defineScreen('team-settings', async ({ phone, company }) => {
   await phone.signIn('dana', '/settings');
   await phone.pickDateTime('First day of a period', '2027-02-03');
   await expect(phone.getText(/The change starts on/)).toBeVisible();
+});
+
+test.describe(() => {
+  test.use({ organizationKind: 'demo', startTime: '2027-02-01 12:14' });
+
+  defineScreen('team-members-demo', async ({ phone }) => {
+    await phone.signIn('dana', '/team');
+    await expect(phone.getText('Maya Chen')).toBeVisible();
+  });
 });
 
 test.describe(() => {

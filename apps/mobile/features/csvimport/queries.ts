@@ -19,7 +19,7 @@ export function usePreviewImport(kind: ImportKind) {
 }
 
 export function useApplyImport(kind: ImportKind) {
-  return useApiMutation(['members', 'sites', 'payroll', 'me', 'shiftState'], (api, file: PickedFile) =>
+  return useApiMutation(['members', 'sites', 'payroll', 'me', 'shiftState', 'onsite'], (api, file: PickedFile) =>
     uploadFile(api, kind, file, false),
   );
 }

@@ -6,9 +6,8 @@ import { ListCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { getText } from '@/lib/i18n';
-import { useFormatter } from '@/lib/time/context';
 import { formatDateRange, formatDuration } from '@/lib/time/formatter';
-import { useNow } from '@/lib/time/useNow';
+import { useToday } from '@/lib/time/useToday';
 
 function selectBadge(period: MemberPeriod, today: string): BadgeProps {
   if (period.confirmedAt) {
@@ -20,7 +19,7 @@ function selectBadge(period: MemberPeriod, today: string): BadgeProps {
 
 /** Links to the timesheet, and shows the confirmation status of the latest pay periods. */
 export function HoursCard({ overview: { member, periods } }: { overview: MemberOverview }) {
-  const today = useFormatter().getDate(useNow());
+  const today = useToday();
   return (
     <ListCard>
       <Row

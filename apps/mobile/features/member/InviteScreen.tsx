@@ -72,6 +72,13 @@ export function InviteScreen() {
       }
     >
       <Text color="secondary">{getText('members.invite.intro')}</Text>
+      <Button
+        variant="secondary"
+        isCompact
+        icon="cloud-upload-outline"
+        label={getText('members.list.import')}
+        onPress={() => router.push('/import?kind=members')}
+      />
       <FormTextField
         control={control}
         name="email"

@@ -18,7 +18,7 @@ function InvitationNotice({ member, invitationExpiresAt }: MemberOverview) {
   const state = isInvitationExpired(invitationExpiresAt, useNow()) ? 'expired' : 'pending';
   const date = invitationExpiresAt ? formatDate(formatter.getDate(invitationExpiresAt), 'short') : '';
 
-  async function resend() {
+  async function sendInvitationAgain() {
     await resendInvitation.mutateAsync();
     showSnackbar(getText('members.invite.sent', { email: member.email ?? '' }));
   }
@@ -30,7 +30,7 @@ function InvitationNotice({ member, invitationExpiresAt }: MemberOverview) {
       title={getText(`members.invitation.${state}.title`)}
       message={getText(`members.invitation.${state}.message`, { date })}
     >
-      <Button variant="outline" isCompact label={getText('members.invitation.resend')} onPress={resend} />
+      <Button variant="outline" isCompact label={getText('members.invitation.resend')} onPress={sendInvitationAgain} />
     </Notice>
   );
 }

@@ -1,4 +1,4 @@
-import type { Member } from '@arrivo/api-client';
+import type { Member, MemberOverview } from '@arrivo/api-client';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
@@ -16,7 +16,7 @@ export function describeLastSync({ lastSyncAt }: Member, formatter: Formatter): 
   return getText('members.profile.lastSync', { time: formatter.formatDateTime(lastSyncAt, 'short') });
 }
 
-export function ProfileCard({ member }: { member: Member }) {
+export function ProfileCard({ overview: { member, openEntryStart } }: { overview: MemberOverview }) {
   const formatter = useFormatter();
   return (
     <Card>
@@ -29,6 +29,13 @@ export function ProfileCard({ member }: { member: Member }) {
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Badge tone="accent" label={getText(`members.access.${getAccessLevel(member)}.label`)} />
+        {openEntryStart ? (
+          <Badge
+            tone="success"
+            icon="time"
+            label={getText('members.profile.clockedIn', { time: formatter.formatDateTime(openEntryStart, 'short') })}
+          />
+        ) : null}
         {member.status === 'active' ? (
           <Badge icon="phone-portrait-outline" label={describeLastSync(member, formatter)} />
         ) : (

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ListCardSegment } from '@/components/ui/Card';
 import type { ScreenList } from '@/components/ui/ScreenBody';
+import { loadNextPage } from '@/lib/api/loadNextPage';
 import { getText } from '@/lib/i18n';
 
 import type { MemberListQuery } from './queries';
@@ -36,9 +37,7 @@ export function createMemberList(
         {renderRow(member)}
       </ListCardSegment>
     ),
-    onEndReached: () => {
-      if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
-    },
+    onEndReached: () => loadNextPage(query),
     footer: <NextPageButton query={query} />,
   };
 }

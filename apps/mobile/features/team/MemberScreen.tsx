@@ -40,7 +40,7 @@ function MemberDetails({ overview }: { overview: MemberOverview }) {
   const isRemoved = member.status === 'removed';
   return (
     <>
-      <ProfileCard member={member} />
+      <ProfileCard overview={overview} />
       <MembershipNotice overview={overview} />
       {!isRemoved && <SetupSection overview={overview} />}
       <SectionHeader title={getText('members.hours.title')} />

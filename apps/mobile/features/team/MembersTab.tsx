@@ -58,12 +58,15 @@ export function MembersTab({ sectionControl }: { sectionControl: ReactNode }) {
         <MemberRow member={member} now={now} />
       ))}
       onRefresh={() => invalidateResources(queryClient, ['members'])}
+      // The footer stays above the keyboard, where it would cover the search results.
       footer={
-        <Button
-          icon="person-add-outline"
-          label={getText('members.invite.title')}
-          onPress={() => router.push('/invite')}
-        />
+        search === '' && (
+          <Button
+            icon="person-add-outline"
+            label={getText('members.invite.title')}
+            onPress={() => router.push('/invite')}
+          />
+        )
       }
     >
       {search === '' && filter === 'current' && <FirstRunChecklist />}

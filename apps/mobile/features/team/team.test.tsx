@@ -66,6 +66,30 @@ describe('member detail', () => {
     expect(records.overview.member.siteIds).toEqual([DEPOT.id]);
   });
 
+  test('lists an assigned site first among hundreds', async () => {
+    const { app, server } = await createManagerApp();
+    const otherSites = Array.from({ length: 300 }, (_, index) => ({
+      ...DEPOT,
+      id: `site-${index}`,
+      name: `Hub ${index}`,
+    }));
+    server.sites = [...otherSites, YARD];
+    await renderApp(app, '/members/luis');
+
+    await pressButton(/^Sites/);
+
+    expect((await screen.findAllByRole('checkbox'))[0]).toHaveTextContent(/North Yard/);
+  });
+
+  test('shows that the member is clocked in', async () => {
+    const { app, records } = await createManagerApp();
+    records.overview.openEntryStart = '2027-02-01T12:30:00Z';
+
+    await renderApp(app, '/members/luis');
+
+    expect(await screen.findByText('Clocked in since Feb 1 · 07:30')).toBeOnTheScreen();
+  });
+
   test('sets the role and the admin flag together', async () => {
     const { app, records } = await createManagerApp();
     await renderApp(app, '/members/luis');

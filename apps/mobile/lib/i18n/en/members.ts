@@ -32,6 +32,7 @@ export const members = {
   },
   profile: {
     title: 'Team member',
+    clockedIn: 'Clocked in since %{time}',
     lastSync: 'Phone last synced %{time}',
     neverSynced: 'Phone hasn’t synced yet',
     accountDeleted: 'Account deleted',

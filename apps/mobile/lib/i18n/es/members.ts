@@ -37,6 +37,7 @@ export const members: typeof english = {
   },
   profile: {
     title: 'Persona del equipo',
+    clockedIn: 'En turno desde: %{time}',
     lastSync: 'Última sincronización: %{time}',
     neverSynced: 'El teléfono aún no se sincroniza',
     accountDeleted: 'Cuenta eliminada',
