@@ -2,24 +2,20 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useForm, type Control } from 'react-hook-form';
 
-import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
-import { DetailScreen } from '@/components/ui/DetailScreen';
-import { FormError, FormSelectField, FormTextField } from '@/components/ui/FormFields';
+import { FormSelectField, FormTextField } from '@/components/ui/FormFields';
 import { IconTile } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { showSnackbar } from '@/components/ui/snackbar';
-import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { useMe } from '@/features/session/context';
 import { useAdapters } from '@/lib/adapters/context';
-import { showSubmitError } from '@/lib/form/showSubmitError';
 import { getText } from '@/lib/i18n';
 import { formatWeekday } from '@/lib/time/formatter';
 
 import { AdminOnlyScreen } from './AdminOnlyScreen';
 import { PayPeriodFields } from './PayPeriodFields';
 import { useUpdateOrganization } from './queries';
+import { SettingsFormScreen } from './SettingsFormScreen';
 import {
   selectChangedSettings,
   settingsSchema,
@@ -85,39 +81,22 @@ function SettingsForm() {
   // Fields that the admin has not edited follow the stored settings, which the payroll settings screen also changes.
   const form = useForm({
     resolver: zodResolver(settingsSchema),
+    // A submit cannot focus the time zone's field, so its error shows as soon as the zone is chosen.
+    mode: 'onChange',
     values: toFormValues(organization),
     resetOptions: { keepDirtyValues: true },
   });
-  const leaveScreen = useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
-
-  const saveSettings = form.handleSubmit(async (settings) => {
-    try {
-      await updateOrganization.mutateAsync(selectChangedSettings(settings, organization));
-      showSnackbar(getText('settings.saved'));
-      leaveScreen();
-    } catch (error) {
-      showSubmitError(form, error, { invalid_timezone: 'settings.errors.timezone' });
-    }
-  }, showInvalidFields);
-
-  /** The field may be scrolled out of view. */
-  function showInvalidFields() {
-    showSnackbar(getText('ui.errors.invalid'));
-  }
 
   return (
-    <DetailScreen
-      accent="manager"
+    <SettingsFormScreen
+      form={form}
       title={getText('settings.title')}
-      footer={
-        <>
-          <FormError control={form.control} />
-          <Button label={getText('ui.actions.save')} onPress={saveSettings} />
-        </>
-      }
+      savedMessage={getText('settings.saved')}
+      errorTexts={{ invalid_timezone: 'settings.errors.timezone' }}
+      onSave={(settings) => updateOrganization.mutateAsync(selectChangedSettings(settings, organization))}
     >
       <SettingsFields control={form.control} />
-    </DetailScreen>
+    </SettingsFormScreen>
   );
 }
 

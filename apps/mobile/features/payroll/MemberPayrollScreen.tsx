@@ -3,18 +3,15 @@ import { useLocalSearchParams } from 'expo-router';
 import { useController, useForm, type Control } from 'react-hook-form';
 
 import { Avatar } from '@/components/ui/Avatar';
-import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { DetailScreen } from '@/components/ui/DetailScreen';
-import { FormError, FormTextField } from '@/components/ui/FormFields';
+import { FormTextField } from '@/components/ui/FormFields';
 import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
 import { CardsSkeleton } from '@/components/ui/Skeleton';
-import { showSnackbar } from '@/components/ui/snackbar';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { useMemberOverview, useUpdateMember } from '@/features/member/queries';
-import { showSubmitError } from '@/lib/form/showSubmitError';
+import { SettingsFormScreen } from '@/features/organization/SettingsFormScreen';
 import { getText } from '@/lib/i18n';
 
 type PayrollDetails = Pick<Member, 'payrollId' | 'firstName' | 'lastName' | 'isOvertimeExempt'>;
@@ -66,34 +63,20 @@ function MemberPayrollForm({ member }: { member: Member }) {
     values: { payrollId, firstName, lastName, isOvertimeExempt },
     resetOptions: { keepDirtyValues: true },
   });
-  const leaveForm = useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
-
-  async function saveDetails(details: PayrollDetails) {
-    try {
-      await updateMember.mutateAsync(details);
-      showSnackbar(getText('payroll.details.saved'));
-      leaveForm();
-    } catch (error) {
-      showSubmitError(form, error, { payroll_id_taken: 'payroll.details.payrollIdTaken' });
-    }
-  }
 
   return (
-    <DetailScreen
-      accent="manager"
+    <SettingsFormScreen
+      form={form}
       title={getText('payroll.details.title')}
-      footer={
-        <>
-          <FormError control={form.control} />
-          <Button label={getText('ui.actions.save')} onPress={form.handleSubmit(saveDetails)} />
-        </>
-      }
+      savedMessage={getText('payroll.details.saved')}
+      errorTexts={{ payroll_id_taken: 'payroll.details.payrollIdTaken' }}
+      onSave={(details) => updateMember.mutateAsync(details)}
     >
       <ListCard>
         <Row leading={<Avatar name={member.displayName} />} title={member.displayName} subtitle={member.email} />
       </ListCard>
       <PayrollDetailFields control={form.control} />
-    </DetailScreen>
+    </SettingsFormScreen>
   );
 }
 

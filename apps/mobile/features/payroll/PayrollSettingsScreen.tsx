@@ -1,17 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control } from 'react-hook-form';
 
-import { Button } from '@/components/ui/Button';
-import { DetailScreen } from '@/components/ui/DetailScreen';
-import { FormError, FormTextField } from '@/components/ui/FormFields';
+import { FormTextField } from '@/components/ui/FormFields';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { showSnackbar } from '@/components/ui/snackbar';
 import { Text } from '@/components/ui/Text';
-import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { AdminOnlyScreen } from '@/features/organization/AdminOnlyScreen';
 import { useUpdateOrganization } from '@/features/organization/queries';
+import { SettingsFormScreen } from '@/features/organization/SettingsFormScreen';
 import { useMe } from '@/features/session/context';
-import { showSubmitError } from '@/lib/form/showSubmitError';
 import { getText } from '@/lib/i18n';
 
 import { OvertimeFields } from './OvertimeFields';
@@ -61,37 +57,19 @@ function PayrollSettingsForm() {
     values: toPayrollSettingsValues(useMe().organization),
     resetOptions: { keepDirtyValues: true },
   });
-  const leaveForm = useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
-
-  async function saveSettings(settings: PayrollSettings) {
-    try {
-      await updateOrganization.mutateAsync(settings);
-      showSnackbar(getText('payroll.settings.saved'));
-      leaveForm();
-    } catch (error) {
-      showSubmitError(form, error);
-    }
-  }
 
   return (
-    <DetailScreen
-      accent="manager"
+    <SettingsFormScreen
+      form={form}
       title={getText('payroll.settings.title')}
-      footer={
-        <>
-          <FormError control={form.control} />
-          <Button
-            label={getText('ui.actions.save')}
-            onPress={form.handleSubmit(saveSettings, () => showSnackbar(getText('ui.errors.invalid')))}
-          />
-        </>
-      }
+      savedMessage={getText('payroll.settings.saved')}
+      onSave={(settings) => updateOrganization.mutateAsync(settings)}
     >
       <SectionHeader title={getText('payroll.settings.overtime')} />
       <OvertimeFields form={form} />
       <SectionHeader title={getText('payroll.settings.codes')} />
       <ExportCodeFields control={form.control} />
-    </DetailScreen>
+    </SettingsFormScreen>
   );
 }
 

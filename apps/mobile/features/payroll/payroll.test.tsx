@@ -197,7 +197,8 @@ describe('closing a period', () => {
 
     await pressButton(/Missing clock-outs/);
 
-    expect(router.getPathnameWithParams()).toBe('/entry-edit?memberId=sam&entryId=entry-1');
+    expect(router.getPathname()).toBe('/entry-edit');
+    expect(router.getSearchParams()).toMatchObject({ memberId: 'sam', entryId: 'entry-1' });
   });
 
   test('leads to the export', async () => {

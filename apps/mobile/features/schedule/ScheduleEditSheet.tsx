@@ -39,6 +39,7 @@ export function ScheduleEditSheet({ memberId, originalDays, editedDays, onDismis
       <SubmitSheet
         title={getText('schedule.delete.title')}
         submitLabel={getText('schedule.delete.button')}
+        submitVariant="danger"
         secondaryAction={{
           label: getText('schedule.delete.keep'),
           variant: 'outline',

@@ -33,6 +33,7 @@ export function RadiusField({ form }: { form: SiteForm }) {
         <View style={{ width: 56 + 44 * fontScale }}>
           <TextField
             label={label}
+            ref={field.ref}
             isLabelHidden
             value={field.value}
             onChange={field.onChange}
