@@ -60,19 +60,19 @@ export function ImportScreen() {
   const rows = useMemo(() => sortRows(preview?.rows ?? []), [preview]);
   const count = preview && countRows(preview, 'error') === 0 ? countRows(preview, 'create', 'update') : 0;
 
+  const pickFileButton = {
+    label: getText(file ? 'imports.chooseAnother' : 'imports.choose'),
+    icon: 'document-outline',
+    onPress: pickFile,
+  } as const;
   const footer = (
     <>
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
-      {file && count > 0 && (
+      {file && count > 0 ? (
         <Button label={getText(`imports.apply.${kind}`, { count })} onPress={() => importFile(file)} />
+      ) : (
+        <Button {...pickFileButton} />
       )}
-      <Button
-        label={getText(file ? 'imports.chooseAnother' : 'imports.choose')}
-        icon="document-outline"
-        variant={count > 0 ? 'quiet' : 'primary'}
-        isCompact={count > 0}
-        onPress={pickFile}
-      />
     </>
   );
 
@@ -94,6 +94,7 @@ export function ImportScreen() {
     >
       {isPreviewing && <RowsSkeleton />}
       {file && preview && <PreviewSummary fileName={file.name} preview={preview} />}
+      {count > 0 && <Button {...pickFileButton} variant="outline" isCompact />}
       {!isPreviewing && !preview && <ImportInstructions kind={kind} />}
     </DetailScreen>
   );

@@ -9,6 +9,14 @@ import { formatRoundedHours } from './payTypes';
 
 const UNKNOWN_VALUE = '–';
 
+/** Returns "4 of 6", or a percentage when the counts would not fit the tile. It rounds down, so 100% means everyone. */
+function formatConfirmations(report: PayrollReport): string {
+  const { confirmedCount, awaitingCount } = countConfirmations(report);
+  const total = confirmedCount + awaitingCount;
+  if (total < 10) return getText('payroll.stats.confirmedCount', { confirmed: confirmedCount, total });
+  return `${Math.floor((confirmedCount * 100) / total)}%`;
+}
+
 /** Counts the people with hours until confirming is possible, and then the confirmations. */
 function PeopleTile({ report }: { report?: PayrollReport }) {
   if (!report) return <StatTile label={getText('payroll.stats.confirmed')} value={UNKNOWN_VALUE} />;
@@ -16,12 +24,7 @@ function PeopleTile({ report }: { report?: PayrollReport }) {
     const memberCount = report.members.filter((member) => member.totalMinutes > 0).length;
     return <StatTile label={getText('payroll.stats.people')} value={String(memberCount)} />;
   }
-  const { confirmedCount, awaitingCount } = countConfirmations(report);
-  const value = getText('payroll.stats.confirmedCount', {
-    confirmed: confirmedCount,
-    total: confirmedCount + awaitingCount,
-  });
-  return <StatTile label={getText('payroll.stats.confirmed')} value={value} />;
+  return <StatTile label={getText('payroll.stats.confirmed')} value={formatConfirmations(report)} />;
 }
 
 /** The header's figures. The tiles keep their space while there is no report. */

@@ -28,7 +28,7 @@ function describeStatus(report: PayrollReport, formatter: Formatter): string {
   const date = formatDate(closedAt ? formatter.getDate(closedAt) : periodEnd, 'short');
   const description = getText(`payroll.steps.${status}`, { date, name: closedByName });
   if (!remindedAt) return description;
-  return `${description} ${getText('payroll.steps.reminded', { time: formatter.formatDateTime(remindedAt, 'short') })}`;
+  return `${description}\n${getText('payroll.steps.reminded', { time: formatter.formatDateTime(remindedAt, 'short') })}`;
 }
 
 function StepBars({ currentStep }: { currentStep: Step }) {

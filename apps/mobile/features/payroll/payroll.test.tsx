@@ -74,6 +74,15 @@ describe('the payroll tab', () => {
     expect(screen.getByRole('button', { name: 'Remind 1' })).toBeOnTheScreen();
   });
 
+  test('shows less than 100% while one of many members has not confirmed', async () => {
+    const confirmedMembers = Array.from({ length: 299 }, (_, index) =>
+      createLine(`Member ${index}`, { confirmedAt: CONFIRMED_AT }),
+    );
+    await renderApp(await createPayrollApp({ members: [...confirmedMembers, createLine('Luis')] }), PAYROLL_URL);
+
+    expect(await screen.findByText('99%')).toBeOnTheScreen();
+  });
+
   test('lists the people who need attention first', async () => {
     const members = [
       createLine('Amara', { confirmedAt: CONFIRMED_AT }),

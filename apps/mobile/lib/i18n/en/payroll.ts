@@ -36,7 +36,7 @@ export const payroll = {
     lastDay: 'Today is the last day. You can close this period tomorrow.',
     ended: 'This period has ended.',
     closed: 'Closed by %{name} on %{date}. Later changes go into the next payroll.',
-    reminded: 'Last reminder: %{time}.',
+    reminded: 'Reminded %{time}',
   },
   sections: {
     attention: 'Needs attention',

@@ -38,7 +38,7 @@ export const payroll: typeof english = {
     lastDay: 'Hoy es el último día. Podrás cerrar este período mañana.',
     ended: 'Este período terminó.',
     closed: '%{name} lo cerró el %{date}. Los cambios posteriores pasan a la próxima nómina.',
-    reminded: 'Último recordatorio: %{time}.',
+    reminded: 'Recordatorio: %{time}',
   },
   sections: {
     attention: 'Requieren atención',
