@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createSignedInApp, pickDateTime, pressButton, renderApp } from '../../../../dev/mobile/testing/renderApp';
 import TIME_ZONE_NAMES from './timeZoneNames.json';
@@ -53,7 +53,7 @@ test.each(['', '0', '61', '1.5'])('refuses an undo window of %j', async (text) =
 test('keeps the input when saving fails', async () => {
   const { app } = await openSettings();
   fireEvent.changeText(await screen.findByLabelText('Company name'), 'Renamed');
-  app.network.setOnline(false);
+  act(() => app.network.setOnline(false));
 
   await pressButton('Save');
 
