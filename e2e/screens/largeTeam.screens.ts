@@ -8,6 +8,12 @@ defineScreen('large-payroll', async ({ phone }) => {
   await expect(phone.getButton('Export')).toBeVisible();
 });
 
+defineScreen('large-onsite-late', async ({ phone }) => {
+  await phone.signIn('dana', '/onsite');
+  await phone.page.getByRole('radio', { name: /^Not in yet/ }).click();
+  await expect(phone.getText('Scheduled, not in yet')).toBeVisible();
+});
+
 defineScreen('large-onsite-map', async ({ phone }) => {
   await phone.signIn('dana', '/onsite');
   await phone.pressButton('Show map');

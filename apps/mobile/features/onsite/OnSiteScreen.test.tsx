@@ -209,3 +209,14 @@ test('finds a member by name, ignoring accents', async () => {
 
   expect(await screen.findByText('José Núñez')).toBeOnTheScreen();
 });
+
+test('narrows a large team to the members who are late', async () => {
+  await openScreen(
+    createReport(LARGE_TEAM, [{ memberId: 'sam', displayName: 'Sam Whitfield', status: 'late', shift: SHIFT }]),
+  );
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Not in yet 1' }));
+
+  expect(await screen.findByText('Sam Whitfield')).toBeOnTheScreen();
+  expect(screen.queryByText('Member 0')).toBeNull();
+});

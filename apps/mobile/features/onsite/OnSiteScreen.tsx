@@ -14,7 +14,8 @@ import { useAdapters } from '@/lib/adapters/context';
 import { getText } from '@/lib/i18n';
 import { useFormatter } from '@/lib/time/context';
 
-import { countMembers, listOnSiteItems, listSiteSummaryItems } from './listItems';
+import { LateFilterChips } from './LateFilterChips';
+import { countMembers, listOnSiteItems, listSiteSummaryItems, selectLateMembers } from './listItems';
 import { NobodyOnSite } from './NobodyOnSite';
 import { OnSiteListItem } from './OnSiteListItem';
 import { OnSiteMap } from './OnSiteMap';
@@ -48,19 +49,27 @@ export function OnSiteScreen() {
   const query = useOnSite();
   const report = query.data;
   const [isMapSelected, setIsMapSelected] = useState(false);
+  const [isLateOnly, setIsLateOnly] = useState(false);
   const [searchText, setSearchText] = useState('');
   const appliedSearchText = useDeferredValue(searchText.trim());
 
   const canShowMap = useAdapters().MapView !== undefined && report !== undefined && report.sites.length > 0;
   const isMapShown = canShowMap && isMapSelected;
   const counts = useMemo(() => report && countMembers(report), [report]);
+  const isLargeTeam = (counts?.total ?? 0) >= MIN_MEMBER_COUNT_FOR_SEARCH;
+  const lateCount = counts?.late ?? 0;
+  const hasLateFilter = isLargeTeam && lateCount > 0;
+  // The filter ends with the last arrival, and does not resume when someone else is late.
+  if (isLateOnly && !hasLateFilter) setIsLateOnly(false);
   const items = useMemo(() => {
     if (!report) return [];
-    return isMapShown ? listSiteSummaryItems(report) : listOnSiteItems(report, appliedSearchText);
-  }, [report, isMapShown, appliedSearchText]);
+    if (isMapShown) return listSiteSummaryItems(report);
+    return listOnSiteItems(isLateOnly ? selectLateMembers(report) : report, appliedSearchText);
+  }, [report, isMapShown, isLateOnly, appliedSearchText]);
 
   function showSiteMembers(site: Site) {
     setSearchText(site.name);
+    setIsLateOnly(false);
     setIsMapSelected(false);
   }
 
@@ -68,10 +77,11 @@ export function OnSiteScreen() {
     const isSearching = appliedSearchText !== '';
     return (
       <>
-        {((counts?.total ?? 0) >= MIN_MEMBER_COUNT_FOR_SEARCH || searchText !== '') && (
+        {(isLargeTeam || searchText !== '') && (
           <SearchField label={getText('onsite.search')} value={searchText} onChange={setSearchText} />
         )}
-        {!isSearching && counts?.present === 0 && <NobodyOnSite report={data} />}
+        {hasLateFilter && <LateFilterChips lateCount={lateCount} isLateOnly={isLateOnly} onChange={setIsLateOnly} />}
+        {!isSearching && !isLateOnly && counts?.present === 0 && <NobodyOnSite report={data} />}
         {isSearching && items.length === 0 && (
           <Text color="secondary" className="py-6 text-center">
             {getText('onsite.noMatches')}

@@ -31,6 +31,16 @@ export function countMembers({ sites, membersWithoutSite, absentMembers }: OnSit
   };
 }
 
+/** Returns `report` with only the members whose shift is running without a clock-in. */
+export function selectLateMembers(report: OnSite): OnSite {
+  return {
+    ...report,
+    sites: report.sites.map(({ site }) => ({ site, members: [] })),
+    membersWithoutSite: [],
+    absentMembers: report.absentMembers.filter((member) => member.status === 'late'),
+  };
+}
+
 type SearchPredicate = (memberName: string, siteName?: string) => boolean;
 
 function listPresenceItems({ sites, membersWithoutSite }: OnSite, matchesSearch: SearchPredicate): OnSiteItem[] {

@@ -3,6 +3,7 @@ export const onsite = {
   updated: 'Updated %{time}',
   updatedLive: 'Live · updated %{time}',
   counts: { onShift: 'On shift', onBreak: 'On break', late: 'Not in yet' },
+  everyone: 'Everyone',
   showMap: 'Show map',
   showList: 'Show list',
   mapLabel: 'Map of your sites with the number of people at each',

@@ -5,6 +5,7 @@ export const onsite: typeof english = {
   updated: 'Actualizado: %{time}',
   updatedLive: 'En vivo · actualizado: %{time}',
   counts: { onShift: 'En turno', onBreak: 'En descanso', late: 'Sin llegar' },
+  everyone: 'Todos',
   showMap: 'Ver mapa',
   showList: 'Ver lista',
   mapLabel: 'Mapa de tus sitios con el número de personas en cada uno',
