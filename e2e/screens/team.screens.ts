@@ -52,7 +52,7 @@ defineScreen('team-members-offline', async ({ phone }) => {
   await phone.signIn('dana', '/team');
   await expect(phone.getText('Maya Chen')).toBeVisible();
   await phone.control('setOnline', false);
-  await phone.getField('Search by name or email').fill('maya');
+  await phone.getField('Search people').fill('maya');
   await expect(phone.getText('You’re offline')).toBeVisible();
 });
 

@@ -116,7 +116,7 @@ export function PayrollTab({ sectionControl }: { sectionControl: ReactNode }) {
           )
         }
       </QueryView>
-      {hasSearch && <SearchField label={getText('payroll.search')} value={searchText} onChange={setSearchText} />}
+      {hasSearch && <SearchField label={getText('members.list.search')} value={searchText} onChange={setSearchText} />}
       {hasSearch && items.length === 0 && <Text color="secondary">{getText('ui.noMatches')}</Text>}
     </TabScreen>
   );

@@ -6,6 +6,7 @@ import { Field } from '@/components/ui/Field';
 import { useMe } from '@/features/session/context';
 import { getText } from '@/lib/i18n';
 import { toggleValue } from '@/lib/selection';
+import { useIsLargeText } from '@/lib/theme/useTheme';
 import { formatWeekday } from '@/lib/time/formatter';
 
 import { expandWeeklyShift, listWeekdays, type ShiftValues, type WeeklyShift } from './scheduleDays';
@@ -23,6 +24,7 @@ interface WeeklyShiftSheetProps {
 
 export function WeeklyShiftSheet({ memberId, shift, defaultShift, assignedSiteIds, onDismiss }: WeeklyShiftSheetProps) {
   const { weekStartDay } = useMe().organization;
+  const isLargeText = useIsLargeText();
   const [weekdays, setWeekdays] = useState((shift ?? defaultShift).weekdays);
   const [values, setValues] = useState<ShiftValues>(shift ?? defaultShift);
   const isValid = weekdays.length > 0;
@@ -37,12 +39,12 @@ export function WeeklyShiftSheet({ memberId, shift, defaultShift, assignedSiteId
       onDismiss={onDismiss}
     >
       <Field label={getText('schedule.fields.days')} error={isValid ? undefined : getText('schedule.errors.noWeekday')}>
-        <View className="flex-row flex-wrap justify-between gap-0.5">
+        <View className={isLargeText ? 'flex-row flex-wrap gap-2' : 'flex-row flex-wrap justify-between gap-0.5'}>
           {listWeekdays(weekStartDay).map((weekday) => (
             <Chip
               key={weekday}
               role="checkbox"
-              label={formatWeekday(weekday, 'weekdayNarrow')}
+              label={formatWeekday(weekday, isLargeText ? 'weekdayShort' : 'weekdayNarrow')}
               accessibilityLabel={formatWeekday(weekday)}
               isSelected={weekdays.includes(weekday)}
               onPress={() => setWeekdays(toggleValue(weekdays, weekday))}

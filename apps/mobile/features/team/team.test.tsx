@@ -32,7 +32,7 @@ describe('member list', () => {
     server.route('get', '/members', ({ query }) => ({ items: query?.search === 'zoe' ? [] : records.members }));
     await renderApp(app, '/team');
 
-    fireEvent.changeText(await screen.findByLabelText('Search by name or email'), 'zoe');
+    fireEvent.changeText(await screen.findByLabelText('Search people'), 'zoe');
 
     expect(await screen.findByText('Nobody found')).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 export const members = {
   sections: { members: 'Members', payroll: 'Payroll', sites: 'Sites' },
   list: {
-    search: 'Search by name or email',
+    search: 'Search people',
     import: 'Import people from a file',
     filterLabel: 'Show',
     showMore: 'Show more',

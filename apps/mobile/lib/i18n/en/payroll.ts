@@ -2,7 +2,6 @@ export const payroll = {
   period: 'Pay period %{dates}',
   previousPeriod: 'Earlier pay period',
   nextPeriod: 'Later pay period',
-  search: 'Search people',
   stats: {
     confirmed: 'Confirmed',
     confirmedCount: '%{confirmed} of %{total}',

@@ -3,7 +3,7 @@ import type { members as english } from '../en/members';
 export const members: typeof english = {
   sections: { members: 'Personas', payroll: 'Nómina', sites: 'Sitios' },
   list: {
-    search: 'Buscar por nombre o correo',
+    search: 'Buscar personas',
     import: 'Importar personas desde un archivo',
     filterLabel: 'Mostrar',
     showMore: 'Mostrar más',

@@ -4,7 +4,6 @@ export const payroll: typeof english = {
   period: 'Período %{dates}',
   previousPeriod: 'Período de pago anterior',
   nextPeriod: 'Período de pago siguiente',
-  search: 'Buscar personas',
   stats: {
     confirmed: 'Confirmaron',
     confirmedCount: '%{confirmed} de %{total}',
