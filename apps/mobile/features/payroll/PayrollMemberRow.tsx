@@ -19,7 +19,7 @@ function describeMember(member: PayrollMember): string {
   return [
     member.totalMinutes > 0 && formatDuration(member.totalMinutes),
     ...listPayTypeAmounts(member, formatDuration, ['overtimeMinutes', 'doubleTimeMinutes']),
-    timeOffMinutes > 0 && getText('payroll.member.timeOff', { duration: formatDuration(timeOffMinutes) }),
+    timeOffMinutes !== 0 && getText('payroll.member.timeOff', { duration: formatDuration(timeOffMinutes) }),
     otherIssueCount > 0 && getText('payroll.member.moreIssues', { count: otherIssueCount }),
     member.status === 'removed' && getText('payroll.member.removed'),
   ]

@@ -42,11 +42,11 @@ export function TotalsCard({ report }: { report: PayrollReport }) {
           amount={formatDuration(report[payType])}
         />
       ))}
-      {(adjustments.length > 0 || timeOffMinutes > 0) && <View className="h-px bg-border" />}
+      {(adjustments.length > 0 || timeOffMinutes !== 0) && <View className="h-px bg-border" />}
       {adjustments.length > 0 && (
         <AmountLine label={getText('payroll.totals.adjustments')} amount={formatSignedDuration(adjustedMinutes)} />
       )}
-      {timeOffMinutes > 0 && (
+      {timeOffMinutes !== 0 && (
         <AmountLine label={getText('payroll.totals.timeOff')} amount={formatDuration(timeOffMinutes)} />
       )}
     </Card>

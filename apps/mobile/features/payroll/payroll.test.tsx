@@ -120,6 +120,16 @@ describe('the payroll tab', () => {
     expect(screen.getByText(/can’t go below zero: −3 h 00 min overtime/)).toBeOnTheScreen();
   });
 
+  test('shows time off that was cancelled after its period closed', async () => {
+    const timeOff = { vacationMinutes: -480, sickMinutes: 0, unpaidMinutes: 0, otherMinutes: 0 };
+    await renderApp(
+      await createPayrollApp({ members: [createLine('Luis', { totalMinutes: 0, timeOff })] }),
+      PAYROLL_URL,
+    );
+
+    expect(await screen.findByText('−8 h 00 min time off')).toBeOnTheScreen();
+  });
+
   test('explains a reminder that comes too soon', async () => {
     const app = await createPayrollApp();
     app.server.route('post', '/payroll/{periodStart}/reminders', () => {

@@ -3,8 +3,6 @@ import type { PayrollAdjustment, PayrollMember, PayrollReport } from '@arrivo/ap
 import { getText } from '@/lib/i18n';
 import { includesSearchText } from '@/lib/search';
 
-import { sumTimeOffMinutes } from './payTypes';
-
 /** A longer section is cut to this many rows until it is expanded, so that the sections below stay within reach. */
 const COLLAPSED_ROW_COUNT = 8;
 
@@ -27,7 +25,7 @@ export function collapseRows<Row>(rows: Row[]): Row[] {
 }
 
 export function hasActivity(member: PayrollMember): boolean {
-  return member.totalMinutes + sumTimeOffMinutes(member) + member.adjustments.length + member.issues.length > 0;
+  return member.timeOff !== undefined || member.totalMinutes + member.adjustments.length + member.issues.length > 0;
 }
 
 function findSection(member: PayrollMember, { status }: PayrollReport): Section {
