@@ -77,7 +77,7 @@ export function InviteScreen() {
         isCompact
         icon="cloud-upload-outline"
         label={getText('members.list.import')}
-        onPress={() => router.push('/import?kind=members')}
+        onPress={() => router.replace('/import?kind=members')}
       />
       <FormTextField
         control={control}
