@@ -5,6 +5,7 @@ import { CardsSkeleton } from '@/components/ui/Skeleton';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { AutomationStatusCard } from '@/features/automation/AutomationStatusCard';
 import { useClockLoadStatus, useClockService, useShift } from '@/features/clock/hooks';
+import { LostPunchesCard } from '@/features/clock/LostPunchesCard';
 import { InboxButton } from '@/features/notification/InboxButton';
 import { FirstRunChecklist } from '@/features/organization/FirstRunChecklist';
 import { invalidateResources } from '@/lib/api/queryCache';
@@ -75,6 +76,7 @@ export function TodayScreen() {
       <PendingExitCard shift={shift} />
       <UndoCards now={now} />
       <OfferCards now={now} />
+      <LostPunchesCard />
       <FailedPunchCards />
       <EntryProblemCards entries={shift.entries} />
       <QueuedPunchesCard />
