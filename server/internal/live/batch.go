@@ -30,7 +30,12 @@ func (b *batch) addChange(change Change) {
 		b.Everyone = addResources(b.Everyone, change.Resources, nil)
 	}
 	if change.IsForManagers {
-		b.Managers = addResources(b.Managers, change.Resources, personalResources)
+		// In a change that names a member, the personal resources are that member's. Otherwise they are each manager's own.
+		var excluded []api.Resource
+		if change.MemberID != uuid.Nil {
+			excluded = personalResources
+		}
+		b.Managers = addResources(b.Managers, change.Resources, excluded)
 	}
 	if change.MemberID != uuid.Nil {
 		b.Members[change.MemberID] = addResources(b.Members[change.MemberID], change.Resources, nil)
