@@ -3,7 +3,6 @@ package correction
 import (
 	"context"
 	"encoding/json"
-	"errors"
 	"fmt"
 	"time"
 
@@ -35,11 +34,11 @@ func submitCorrection(
 		if err != nil {
 			return err
 		}
-		existing, err := db.New(tx).GetCorrection(ctx, db.GetCorrectionParams{ID: input.ID, OrgID: actor.OrgID})
-		if err != nil && !errors.Is(err, pgx.ErrNoRows) {
+		isRetry, err := request.CheckRetry(ctx, tx, actor.MemberID, api.RequestKindCorrection, input.ID)
+		if err != nil {
 			return err
 		}
-		if isRetry := err == nil && existing.MemberID == actor.MemberID; !isRetry {
+		if !isRetry {
 			if err := createRequest(ctx, tx, env, actor, requester.DisplayName, input, now); err != nil {
 				return err
 			}
@@ -53,9 +52,6 @@ func submitCorrection(
 func createRequest(
 	ctx context.Context, tx pgx.Tx, env *app.Environment, actor identity.Actor, requesterName string, input api.CorrectionInput, now time.Time,
 ) error {
-	if err := request.CheckIDUnused(ctx, tx, input.ID); err != nil {
-		return err
-	}
 	pendingCount, err := db.New(tx).CountPendingCorrectionsOfMember(ctx, db.CountPendingCorrectionsOfMemberParams{
 		OrgID: actor.OrgID, MemberID: actor.MemberID,
 	})

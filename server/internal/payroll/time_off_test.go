@@ -41,7 +41,7 @@ func TestLateTimeOffIsNoAdjustmentOfWorkedHours(t *testing.T) {
 	f.putSchedule(f.staff, "16:00", 5)
 	f.closePeriod(firstPeriod)
 
-	f.approveSickDays("2027-02-12", "2027-02-12")
+	f.approveSickDays("2027-02-05", "2027-02-05")
 
 	require.Empty(t, f.findStaff(f.getReport(secondPeriod)).Adjustments)
 }

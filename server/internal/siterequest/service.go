@@ -33,15 +33,12 @@ func createSiteRequest(
 		if _, err := member.Lock(ctx, tx, actor.OrgID, actor.MemberID); err != nil {
 			return err
 		}
-		stored, err := ListByIDs(ctx, tx, actor.OrgID, []uuid.UUID{input.ID})
+		isRetry, err := request.CheckRetry(ctx, tx, actor.MemberID, api.RequestKindSite, input.ID)
 		if err != nil {
 			return err
 		}
-		if len(stored) == 1 && stored[0].MemberID == actor.MemberID {
-			created = stored[0]
-			return nil
-		}
-		if err := request.CheckIDUnused(ctx, tx, input.ID); err != nil {
+		if isRetry {
+			created, err = getByID(ctx, tx, actor.OrgID, input.ID)
 			return err
 		}
 		err = db.New(tx).InsertSiteRequest(ctx, db.InsertSiteRequestParams{

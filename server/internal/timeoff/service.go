@@ -34,15 +34,12 @@ func createTimeOff(ctx context.Context, env *app.Environment, actor identity.Act
 		if _, err := member.Lock(ctx, tx, actor.OrgID, actor.MemberID); err != nil {
 			return err
 		}
-		stored, err := ListByIDs(ctx, tx, actor.OrgID, []uuid.UUID{input.ID})
+		isRetry, err := request.CheckRetry(ctx, tx, actor.MemberID, api.RequestKindTimeOff, input.ID)
 		if err != nil {
 			return err
 		}
-		if len(stored) == 1 && stored[0].MemberID == actor.MemberID {
-			created = stored[0]
-			return nil
-		}
-		if err := request.CheckIDUnused(ctx, tx, input.ID); err != nil {
+		if isRetry {
+			created, err = getByID(ctx, tx, actor.OrgID, input.ID)
 			return err
 		}
 		if err := checkNoOverlap(ctx, tx, actor.MemberID, dates); err != nil {
