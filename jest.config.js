@@ -22,4 +22,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 120_000,
+  // Each screen test file loads the whole app, so a long-lived worker grows.
+  workerIdleMemoryLimit: '1500MB',
+};
