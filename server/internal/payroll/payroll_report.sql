@@ -5,7 +5,7 @@ FROM members
 LEFT JOIN period_confirmations confirmation
     ON confirmation.org_id = @org_id AND confirmation.period_start = @period_start AND confirmation.member_id = members.id
 WHERE members.org_id = @org_id
-ORDER BY fold_text(members.display_name), members.id;
+ORDER BY members.sort_name, members.id;
 
 -- name: ListClosedPayrollMembers :many
 SELECT sqlc.embed(payroll_members), members.first_name, members.last_name, members.payroll_id AS current_payroll_id,

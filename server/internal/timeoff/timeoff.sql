@@ -58,7 +58,8 @@ CROSS JOIN LATERAL (
     FROM time_off_requests other
     JOIN members ON members.id = other.member_id AND members.status = 'active'
     WHERE other.org_id = subject.org_id AND other.state IN ('pending', 'approved') AND other.member_id <> subject.member_id
-        AND other.end_date >= subject.start_date AND other.start_date <= subject.end_date
+        -- Time off spans at most 366 days. The upper bound makes the planner use the index instead of reading all history.
+        AND other.end_date BETWEEN subject.start_date AND subject.end_date + 366 AND other.start_date <= subject.end_date
     ORDER BY is_site_shared DESC, other.start_date, other.id
     LIMIT sqlc.arg(row_limit)::integer
 ) AS overlap
