@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { isTimeZoneSupported } from '@/lib/time/zonedTime';
+
 import { createSignedInApp, pickDateTime, pressButton, renderApp } from '../../../../dev/mobile/testing/renderApp';
 import TIME_ZONE_NAMES from './timeZoneNames.json';
-import { isTimeZoneSupported } from './timeZones';
 
 async function openSettings(isAdmin = true) {
   const app = await createSignedInApp({ role: 'manager', isAdmin });

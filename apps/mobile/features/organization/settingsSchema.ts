@@ -2,8 +2,7 @@ import type { Organization, OrganizationUpdate } from '@arrivo/api-client';
 import { z } from 'zod';
 
 import { getText } from '@/lib/i18n';
-
-import { isTimeZoneSupported } from './timeZones';
+import { isTimeZoneSupported } from '@/lib/time/zonedTime';
 
 export const PAY_PERIOD_KINDS = ['weekly', 'biweekly', 'semimonthly', 'monthly'] as const;
 
@@ -21,6 +20,7 @@ export const settingsSchema = z.object({
     .string()
     .trim()
     .min(1, { error: () => getText('settings.errors.nameRequired') }),
+  // A phone's time zone data may be older than the list of options.
   timezone: z.string().refine(isTimeZoneSupported, { error: () => getText('settings.errors.timezone') }),
   payPeriodKind: z.enum(PAY_PERIOD_KINDS),
   payPeriodAnchor: z.string(),

@@ -3,16 +3,6 @@ import type { Option } from '@/components/ui/OptionSheet';
 // The zones of the IANA database's zone.tab. Hermes has no Intl.supportedValuesOf.
 import TIME_ZONE_NAMES from './timeZoneNames.json';
 
-/** A phone's time zone data may be older than the list. */
-export function isTimeZoneSupported(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 /** Returns every zone, labelled like "New York, America", with `preferredNames` first. */
 export function listTimeZoneOptions(preferredNames: string[]): Option<string>[] {
   return [...new Set([...preferredNames, ...TIME_ZONE_NAMES])].map((name) => ({
