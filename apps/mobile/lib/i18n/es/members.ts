@@ -9,7 +9,7 @@ export const members: typeof english = {
     showMore: 'Mostrar más',
     needsSetupHint: 'Estas personas no tendrán entrada automática hasta que tengan un sitio y un horario.',
   },
-  filters: { current: 'Todos', needsSetup: 'Por configurar', invited: 'Invitados', removed: 'De baja' },
+  filters: { current: 'Todos', needsSetup: 'Incompletos', invited: 'Invitados', removed: 'De baja' },
   empty: {
     search: { title: 'No encontramos a nadie', message: 'Revisa cómo lo escribiste o prueba otro filtro.' },
     current: { title: 'Aún no hay nadie', message: 'Invita a la primera persona a tu equipo.' },

@@ -4,7 +4,7 @@ export const onsite: typeof english = {
   title: 'Presentes ahora',
   updated: 'Actualizado: %{time}',
   updatedLive: 'En vivo · actualizado: %{time}',
-  counts: { onShift: 'En turno', onBreak: 'En descanso', late: 'Sin llegar' },
+  counts: { onShift: 'En turno', onBreak: 'Descanso', late: 'Sin llegar' },
   everyone: 'Todos',
   showMap: 'Ver mapa',
   showList: 'Ver lista',

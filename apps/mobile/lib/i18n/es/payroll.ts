@@ -5,7 +5,7 @@ export const payroll: typeof english = {
   previousPeriod: 'Período de pago anterior',
   nextPeriod: 'Período de pago siguiente',
   stats: {
-    confirmed: 'Confirmaron',
+    confirmed: 'Listos',
     confirmedCount: '%{confirmed} de %{total}',
     hours: '%{hours}\u00a0h',
     thousandHours: '%{hours}k\u00a0h',
@@ -67,7 +67,7 @@ export const payroll: typeof english = {
     message: 'Las horas aparecen aquí cuando tu equipo marca salida.',
   },
   remind: {
-    action: 'Recordar a %{count}',
+    action: 'Avisar a %{count}',
     sent: { one: 'Recordatorio enviado a 1 persona', other: 'Recordatorio enviado a %{count} personas' },
     tooSoon: 'Ya se envió un recordatorio hace menos de una hora. Inténtalo más tarde.',
   },
