@@ -84,3 +84,12 @@ func TestSubscriberThatNeverReadsBlocksNoDispatch(t *testing.T) {
 
 	require.ElementsMatch(t, allResources, stalled.takePending())
 }
+
+func TestChangeForAllManagersKeepsPersonalResources(t *testing.T) {
+	t.Parallel()
+	changes := newBatch(uuid.New())
+
+	changes.addChange(Change{IsForManagers: true, Resources: []api.Resource{api.ResourceNotifications}})
+
+	require.Equal(t, []api.Resource{api.ResourceNotifications}, changes.Managers)
+}
