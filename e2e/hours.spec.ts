@@ -25,6 +25,28 @@ test('an 8-hour shift with a 20-minute break shows 7 h 40 min', async ({ phone, 
   await expect(phone.getButton(/^Mon, Feb 1/)).toContainText('7 h 40 min');
 });
 
+test('Hours and the entry agree offline once a pending exit becomes final', async ({ phone, company }) => {
+  await company.setTime('2027-02-01 08:00');
+  await phone.signIn('maya');
+  await expect.poll(() => phone.control('listRegionIds')).not.toEqual([]);
+  await phone.arriveAt('Riverside Depot');
+  await expect(phone.getButton('Clock out')).toBeVisible();
+  await phone.setTime('2027-02-01 16:00');
+  await phone.control('leaveSite');
+  await phone.selectTab('Hours');
+  await phone.pressButton(/^Mon, Feb 1/);
+  await expect(phone.getText('Clocked in automatically')).toBeVisible();
+  await expect(phone.getText('Open')).toBeVisible();
+
+  await phone.control('setOnline', false);
+  await phone.setTime('2027-02-01 16:06');
+
+  await expect(phone.getText('worked')).toBeVisible();
+  const entryDuration = await phone.getText(/^\d+\sh\s\d+\smin$/).innerText();
+  await phone.pressButton('Back');
+  await expect(phone.page.getByTestId('hours-total')).toHaveText(entryDuration);
+});
+
 test('an approved correction changes the entry’s times and source', async ({ phone, secondPhone, company }) => {
   await company.punchShift('maya', MONDAY_SHIFT);
   await secondPhone.signIn('dana');

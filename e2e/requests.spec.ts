@@ -48,13 +48,11 @@ test('refuses a radius of 600 m, and offers an approved site of 200 m on Today',
 });
 
 test('opens a request from the inbox and delivers the rejection with its comment', async ({ phone, company }) => {
-  // Dana receives notices only after her first sign-in.
-  await company.connectAs('dana');
+  await phone.signIn('dana', '/requests');
   const maya = await company.connectAs('maya');
   await maya.post('/time-off', {
     body: { id: randomUUID(), type: 'vacation', startDate: '2027-02-08', endDate: '2027-02-12' },
   });
-  await phone.signIn('dana', '/requests');
 
   await phone.pressButton('Inbox, 1 unread');
   await phone.pressButton(/Time off to review/);

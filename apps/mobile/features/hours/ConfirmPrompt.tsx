@@ -32,8 +32,8 @@ function PeriodPrompt({ date }: { date: string }) {
     <ListCard>
       <Row
         leading={<IconTile name="checkmark-done" />}
-        title={getText('hours.confirm.promptTitle', { dates: formatDateRange(period.startDate, period.endDate) })}
-        subtitle={getText('hours.confirm.promptDetail', { duration: formatDuration(totalMinutes) })}
+        title={getText('hours.confirm.prompt')}
+        subtitle={`${formatDateRange(period.startDate, period.endDate)} · ${formatDuration(totalMinutes)}`}
         onPress={() => router.setParams({ range: 'period', date })}
       />
     </ListCard>

@@ -11,6 +11,7 @@ import { openCorrectionForm } from '@/features/entry/navigation';
 import { useMe } from '@/features/session/context';
 import { invalidateResources } from '@/lib/api/queryCache';
 import { getText } from '@/lib/i18n';
+import { useIsLargeText } from '@/lib/theme/useTheme';
 
 import { ConfirmFooter } from './ConfirmFooter';
 import { ConfirmPrompt } from './ConfirmPrompt';
@@ -23,6 +24,9 @@ export function HoursScreen() {
   const queryClient = useQueryClient();
   const selection = useRangeSelection('week');
   const query = useTimesheet({ range: selection.range, date: selection.date });
+  const confirmation = selection.range === 'period' && query.data && <ConfirmFooter timesheet={query.data} />;
+  // With large text a fixed footer would cover almost half of a small screen.
+  const isFooterFixed = !useIsLargeText();
 
   return (
     <TabScreen
@@ -31,9 +35,10 @@ export function HoursScreen() {
       subtitle={describeRange(selection, query.bounds)}
       actions={<RangeStepper selection={selection} bounds={query.bounds} />}
       headerContent={<RangeOverview selection={selection} query={query} />}
-      footer={selection.range === 'period' && query.data && <ConfirmFooter timesheet={query.data} />}
+      footer={isFooterFixed && confirmation}
       onRefresh={() => invalidateResources(queryClient, ['shiftState', 'hours', 'entries', 'requests'])}
     >
+      {!isFooterFixed && confirmation}
       <QueryView query={query} skeleton={<CardsSkeleton />}>
         {(timesheet) => <OwnDays timesheet={timesheet} selection={selection} />}
       </QueryView>

@@ -6,6 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { IconTile } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { getText } from '@/lib/i18n';
+import { useIsLargeText } from '@/lib/theme/useTheme';
 import { useFormatter } from '@/lib/time/context';
 
 import { describeNotification } from './describeNotification';
@@ -16,6 +17,7 @@ const TAB_PATH_PATTERN = /^\/(hours|requests|approvals)?(\?|$)/;
 export function NotificationRow({ notification }: { notification: Notification }) {
   const { icon, tone, title, body, path } = describeNotification(notification);
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const marking = useMarkRead();
   const isUnread = notification.readAt === undefined;
 
@@ -28,7 +30,7 @@ export function NotificationRow({ notification }: { notification: Notification }
 
   return (
     <Pressable role="button" onPress={openSubject} className="flex-row gap-3 px-4 py-3 active:opacity-60">
-      <IconTile name={icon} tone={tone} />
+      {!isLargeText && <IconTile name={icon} tone={tone} />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text weight={isUnread ? 'bold' : 'medium'} className="shrink">

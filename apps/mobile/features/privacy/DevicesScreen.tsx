@@ -57,14 +57,10 @@ function DeviceRow({ session }: { session: Session }) {
       title={getDeviceName(session)}
       subtitle={getText(session.isCurrent ? 'privacy.devices.signedInOn' : 'privacy.devices.lastUsed', { date })}
       leading={<IconTile name="phone-portrait-outline" tone={session.isCurrent ? 'accent' : 'neutral'} />}
-      trailing={
-        session.isCurrent ? (
-          <Badge label={getText('privacy.devices.current')} tone="success" />
-        ) : (
-          <RevokeButton session={session} />
-        )
-      }
-    />
+      trailing={session.isCurrent && <Badge label={getText('privacy.devices.current')} tone="success" />}
+    >
+      {!session.isCurrent && <RevokeButton session={session} />}
+    </Row>
   );
 }
 

@@ -28,7 +28,7 @@ export function RequestsScreen() {
 
   return (
     <TabScreen
-      title={getText('ui.tabs.requests')}
+      title={getText('requests.title')}
       subtitle={
         pendingCount > 0 ? getText('requests.pendingCount', { count: pendingCount }) : getText('requests.subtitle')
       }

@@ -38,8 +38,7 @@ export const hours = {
     confirmedDetail: '%{duration}, confirmed %{date}',
     ready: 'Confirming tells payroll that %{duration} is right.',
     closed: 'Payroll has closed this period. Any change is added to the next one.',
-    promptTitle: 'Confirm your hours for %{dates}',
-    promptDetail: '%{duration} is waiting for your review',
+    prompt: 'Confirm your hours',
     blockReasons: {
       period_not_ended: 'You can confirm from %{date}, the period’s last day.',
       open_entry: 'You can confirm after you clock out.',

@@ -1,4 +1,5 @@
 export const requests = {
+  title: 'Requests',
   subtitle: 'Time off, corrections and sites',
   pendingCount: { one: '1 waiting for a decision', other: '%{count} waiting for a decision' },
   new: { timeOff: 'Time off', missingShift: 'Missing shift', site: 'New site' },

@@ -40,8 +40,7 @@ export const hours: typeof english = {
     confirmedDetail: '%{duration}, confirmado el %{date}',
     ready: 'Al confirmar, indicas a nómina que %{duration} es correcto.',
     closed: 'Nómina ya cerró este período. Cualquier cambio pasa al siguiente.',
-    promptTitle: 'Confirma tus horas del %{dates}',
-    promptDetail: 'Tienes %{duration} por revisar',
+    prompt: 'Confirma tus horas',
     blockReasons: {
       period_not_ended: 'Podrás confirmar desde el %{date}, último día del período.',
       open_entry: 'Podrás confirmar después de marcar la salida.',

@@ -4,10 +4,10 @@ export const privacy: typeof english = {
   title: 'Mis datos',
   monitoring: {
     on: 'La ubicación está activa en tus sitios',
-    onUntil: 'Arrivo detecta cuándo llegas o te vas. Se apaga %{time}',
+    onUntil: 'Arrivo detecta cuándo llegas o te vas. Se apaga: %{time}',
     onShift: 'Arrivo detecta cuándo te vas, hasta que marques tu salida',
     off: 'La ubicación está apagada ahora',
-    offUntil: 'Se activa %{time}, antes de tu turno',
+    offUntil: 'Se activa antes de tu turno: %{time}',
     offNoShift: 'Sigue apagada mientras no tengas un turno programado',
     offNotSetUp: 'Sigue apagada hasta que configures la marcación automática',
   },

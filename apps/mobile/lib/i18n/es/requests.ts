@@ -1,6 +1,7 @@
 import type { requests as english } from '../en/requests';
 
 export const requests: typeof english = {
+  title: 'Solicitudes',
   subtitle: 'Ausencias, correcciones y sitios',
   pendingCount: { one: '1 espera una decisión', other: '%{count} esperan una decisión' },
   new: { timeOff: 'Ausencia', missingShift: 'Turno faltante', site: 'Nuevo sitio' },
