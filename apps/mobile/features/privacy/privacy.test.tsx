@@ -79,7 +79,7 @@ describe('My data', () => {
 
   test('shares nothing and says why when the export fails', async () => {
     const app = await renderAt('/my-data');
-    app.network.setOnline(false);
+    await act(async () => app.network.setOnline(false));
 
     await pressButton('Export my data');
 
