@@ -174,7 +174,7 @@ test('offers to add a scheduled shift without an entry, from the day that the me
 test('leads to the previous period while it is unconfirmed', async () => {
   await renderApp(await createHoursApp([FRIDAY_ENTRY]), '/hours');
 
-  await pressButton(/Confirm your hours.*Jan 18 – 31/);
+  await pressButton('Jan 18 – 31 · 7 h 00 min');
 
   expect(await screen.findByRole('button', { name: 'Confirm for payroll' })).toBeEnabled();
 });
@@ -184,7 +184,7 @@ test('leads from the week to the period on its last day', async () => {
   app.clock.setTime(Date.parse('2027-02-14T18:00-05:00'));
   await renderApp(app, '/hours');
 
-  await pressButton(/Confirm your hours.*Feb 1 – 14/);
+  await pressButton('Feb 1 – 14 · 8 h 00 min');
 
   expect(await screen.findByRole('button', { name: 'Confirm for payroll' })).toBeEnabled();
 });
