@@ -74,6 +74,7 @@ var rowsByOperationID = map[string]row{
 	"cancelTimeOff":        {managerOfOwner, func(f *fixture) request { return buildByID(f.createApprovedTimeOff(), object{}) }},
 	"createSiteRequest":    {anyMember, buildSiteInput},
 	"listRequests":         {anyManager, buildWithRecords(object{"scope": "pending"})},
+	"listActiveRequests":   {anyMember, buildWithRecords(nil)},
 	"countPendingRequests": {anyManager, buildEmptyRequest},
 	"decideRequest":        {managerOfOwner, func(f *fixture) request { return buildByID(f.createPendingTimeOff(), object{"decision": "approve"}) }},
 	"withdrawRequest":      {requesterOnly, func(f *fixture) request { return buildByID(f.createPendingTimeOff(), nil) }},
