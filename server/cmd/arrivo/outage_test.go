@@ -10,7 +10,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"arrivo/internal/api"
-	"arrivo/internal/live"
 	"arrivo/internal/servertest"
 )
 
@@ -55,6 +54,7 @@ func TestOutageAnswersUnavailableAndKeepsTheSession(t *testing.T) {
 	replica := company.startProcess()
 	staff := replica.connect(company.CreateStaff())
 	batch := api.PunchBatch{DeviceID: "test-device", SentAt: company.Clock.Now(), Punches: createPunches(uuid.New(), 1)}
+	replica.Subscribe(staff) // Live updates have started once this returns.
 
 	company.proxy.startOutage()
 
@@ -63,7 +63,7 @@ func TestOutageAnswersUnavailableAndKeepsTheSession(t *testing.T) {
 		servertest.RequireProblem(t, staff.Post("/punches", batch), http.StatusServiceUnavailable, "unavailable")
 		servertest.RequireProblem(t, replica.PostCodeRequest(staff.Email), http.StatusServiceUnavailable, "unavailable")
 	}
-	require.NotEqual(t, live.StatusUnauthenticated, replica.OpenSocket(staff.Token).ReadCloseCode())
+	require.Equal(t, websocket.StatusTryAgainLater, replica.OpenSocket(staff.Token).ReadCloseCode())
 	company.proxy.endOutage()
 	replica.WaitUntil(func() bool { return staff.Get("/me").Status == http.StatusOK })
 }

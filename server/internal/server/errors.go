@@ -6,8 +6,6 @@ import (
 	"maps"
 	"net/http"
 
-	"github.com/jackc/pgx/v5/pgconn"
-
 	"arrivo/internal/database"
 	"arrivo/internal/problem"
 )
@@ -42,7 +40,7 @@ func classifyError(err error) *problem.Error {
 	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return problem.New(http.StatusRequestEntityTooLarge, "body_too_large", "the request body must be at most %d bytes", sizeError.Limit)
 	}
-	if database.IsUnavailable(err) || errors.Is(err, pgconn.ErrConnClosed) {
+	if database.IsUnavailable(err) {
 		return problem.New(http.StatusServiceUnavailable, "unavailable", "the database is unavailable; retry later")
 	}
 	return problem.New(http.StatusInternalServerError, "internal", "an internal error occurred")

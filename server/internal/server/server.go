@@ -29,7 +29,7 @@ type Dependencies struct {
 	Logger    *slog.Logger
 	JWTSecret []byte
 	PublicURL string
-	// TrustedProxies are the peers whose X-Forwarded-For header is believed.
+	// TrustedProxies are the peers whose X-Forwarded-For header is trusted.
 	TrustedProxies []netip.Prefix
 	// AllowedOrigins are the path.Match patterns, such as "localhost:*", of the foreign origins that may open GET /events.
 	// Production has none: a phone sends no Origin header, or the server's own.
