@@ -3,36 +3,28 @@ SELECT members.id, members.display_name, members.email, members.role, members.is
     invitations.expires_at AS invitation_expires_at,
     has_active_site(members.id) AS has_site,
     has_upcoming_shift(members.id, @today::date) AS has_schedule,
-    EXISTS (
-        SELECT FROM period_confirmations WHERE member_id = members.id AND period_end = @last_period_end::date
-    ) AS has_confirmed_last_period
+    -- For EXISTS, PostgreSQL may hash the confirmations of all periods.
+    (SELECT count(*) > 0 FROM period_confirmations WHERE member_id = members.id AND period_end = @last_period_end::date)::boolean
+        AS has_confirmed_last_period
 FROM members
 LEFT JOIN invitations ON invitations.member_id = members.id AND invitations.status = 'pending' AND members.status = 'invited'
 WHERE members.org_id = @org_id
     AND members.status = ANY(@statuses::text[])
-    AND (sqlc.narg(after_id)::uuid IS NULL OR (fold_text(members.display_name), members.id) > (
-        SELECT fold_text(previous.display_name), previous.id FROM members previous
+    AND (sqlc.narg(after_id)::uuid IS NULL OR (members.sort_name, members.id) > (
+        SELECT previous.sort_name, previous.id FROM members previous
         WHERE previous.id = sqlc.narg(after_id) AND previous.org_id = @org_id
     ))
-    AND (@search::text = '' OR strpos(fold_text(members.display_name), fold_text(@search)) > 0 OR strpos(members.email, lower(@search)) > 0)
+    AND (@search::text = '' OR strpos(members.sort_name, fold_text(@search)) > 0 OR strpos(members.email, lower(@search)) > 0)
     AND (sqlc.narg(site_id)::uuid IS NULL OR members.id IN (SELECT member_id FROM member_sites WHERE site_id = sqlc.narg(site_id)))
     AND members.id NOT IN (SELECT member_id FROM member_sites WHERE site_id = sqlc.narg(exclude_site_id)::uuid)
-    AND (NOT @needs_setup::boolean OR NOT has_active_site(members.id) OR NOT has_upcoming_shift(members.id, @today::date))
-ORDER BY fold_text(members.display_name), members.id
+    AND (NOT @needs_setup::boolean OR members.id NOT IN (SELECT list_ready_member_ids(@org_id, @today::date)))
+ORDER BY members.sort_name, members.id
 LIMIT @row_limit::integer;
 
 -- name: CountMembersByFilter :one
--- `ready` is has_active_site and has_upcoming_shift as one set, which avoids two function calls per member.
-WITH ready AS (
-    SELECT member_sites.member_id FROM member_sites JOIN sites ON sites.id = member_sites.site_id
-    WHERE sites.org_id = @org_id AND sites.status = 'active'
-    INTERSECT
-    SELECT schedule_days.member_id FROM schedule_days
-    WHERE schedule_days.org_id = @org_id AND (date IS NULL OR date >= @today::date) AND start_minute IS NOT NULL
-)
 SELECT count(*) FILTER (WHERE status <> 'removed')::integer AS current,
     count(*) FILTER (WHERE status = 'invited')::integer AS invited,
-    count(*) FILTER (WHERE status <> 'removed' AND id NOT IN (SELECT member_id FROM ready))::integer AS needs_setup,
+    count(*) FILTER (WHERE status <> 'removed' AND id NOT IN (SELECT list_ready_member_ids(@org_id, @today::date)))::integer AS needs_setup,
     count(*) FILTER (WHERE status = 'removed')::integer AS removed
 FROM members
 WHERE members.org_id = @org_id;
@@ -50,10 +42,11 @@ ORDER BY open_entry.start_at DESC
 LIMIT 1;
 
 -- name: GetMemberPeriodState :one
+-- The bounds on start_at repeat those on work_date, with a margin for any time zone, for the index on the member.
 SELECT period_confirmations.confirmed_at, (
     SELECT coalesce(sum(worked_minutes), 0) FROM time_entries
-    WHERE time_entries.org_id = members.org_id AND time_entries.member_id = members.id
-        AND work_date BETWEEN @start_date::date AND @end_date::date
+    WHERE time_entries.member_id = members.id AND work_date BETWEEN @start_date::date AND @end_date::date
+        AND start_at BETWEEN sqlc.arg(start_date)::date - interval '2 days' AND sqlc.arg(end_date)::date + interval '3 days'
         AND is_counted(state, provisional_until, @now::timestamptz)
 )::integer AS total_minutes
 FROM members

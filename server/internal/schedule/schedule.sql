@@ -5,7 +5,9 @@ ORDER BY weekday, date, start_minute;
 
 -- name: ListOrganizationScheduleDays :many
 SELECT * FROM schedule_days
-WHERE org_id = @org_id AND (date IS NULL OR date BETWEEN @start_date::date AND @end_date::date);
+WHERE org_id = @org_id AND (date IS NULL OR date BETWEEN @start_date::date AND @end_date::date)
+    -- Leaves out the weekdays that do not occur from start_date to end_date.
+    AND (weekday IS NULL OR (weekday - extract(dow FROM sqlc.arg(start_date)::date)::integer + 7) % 7 <= sqlc.arg(end_date)::date - sqlc.arg(start_date)::date);
 
 -- name: ListMemberApprovedTimeOff :many
 SELECT * FROM time_off_requests
