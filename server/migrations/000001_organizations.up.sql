@@ -54,8 +54,8 @@ CREATE TABLE members (
 );
 CREATE INDEX members_email_idx ON members (email);
 CREATE INDEX members_auth_user_idx ON members (auth_user_id);
-CREATE INDEX members_org_name_idx ON members (org_id, fold_text(display_name), id);
 CREATE INDEX members_org_sort_name_idx ON members (org_id, sort_name, id);
+CREATE INDEX members_org_payroll_id_idx ON members (org_id, payroll_id);
 CREATE INDEX members_org_manager_idx ON members (org_id) WHERE role = 'manager';
 CREATE INDEX members_org_admin_idx ON members (org_id) WHERE is_admin;
 
