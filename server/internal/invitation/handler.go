@@ -44,7 +44,7 @@ func (h Handler) RevokeInvitation(
 	ctx context.Context, request api.RevokeInvitationRequestObject,
 ) (api.RevokeInvitationResponseObject, error) {
 	err := pgx.BeginFunc(ctx, h.Env.Pool, func(tx pgx.Tx) error {
-		return revokeInvitation(ctx, tx, identity.GetActor(ctx), request.ID)
+		return revokeInvitation(ctx, tx, identity.GetActor(ctx), request.ID, h.Env.Now())
 	})
 	return api.RevokeInvitation204Response{}, err
 }

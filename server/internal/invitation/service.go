@@ -88,12 +88,12 @@ func resendInvitation(
 	return replaceInvitation(ctx, tx, env, row, &actor, env.Now())
 }
 
-func revokeInvitation(ctx context.Context, tx pgx.Tx, actor identity.Actor, memberID uuid.UUID) error {
+func revokeInvitation(ctx context.Context, tx pgx.Tx, actor identity.Actor, memberID uuid.UUID, now time.Time) error {
 	row, err := lockInvitedMember(ctx, tx, actor.OrgID, memberID)
 	if err != nil {
 		return err
 	}
-	if err := member.Remove(ctx, tx, actor, row); err != nil {
+	if err := member.Remove(ctx, tx, actor, row, now); err != nil {
 		return err
 	}
 	return db.New(tx).RevokePendingInvitation(ctx, memberID)

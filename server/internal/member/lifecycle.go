@@ -66,28 +66,28 @@ func GrantAdmin(ctx context.Context, tx pgx.Tx, memberID uuid.UUID) error {
 }
 
 // Remove ends a locked member's access on behalf of actor. Their records stay, and a new invitation restores them.
-func Remove(ctx context.Context, tx pgx.Tx, actor identity.Actor, row db.Member) error {
+func Remove(ctx context.Context, tx pgx.Tx, actor identity.Actor, row db.Member, now time.Time) error {
 	if row.Role == string(api.RoleManager) && !actor.IsAdmin {
 		return problem.NewForbidden("admin_required", "only an admin may remove a manager")
 	}
-	return revokeAccess(ctx, tx, row)
+	return revokeAccess(ctx, tx, row, now)
 }
 
 // Erase removes a locked member and erases their email, so that no invitation can restore them.
-func Erase(ctx context.Context, tx pgx.Tx, row db.Member) error {
-	if err := revokeAccess(ctx, tx, row); err != nil {
+func Erase(ctx context.Context, tx pgx.Tx, row db.Member, now time.Time) error {
+	if err := revokeAccess(ctx, tx, row, now); err != nil {
 		return err
 	}
 	return db.New(tx).EraseMemberEmail(ctx, row.ID)
 }
 
-func revokeAccess(ctx context.Context, tx pgx.Tx, row db.Member) error {
+func revokeAccess(ctx context.Context, tx pgx.Tx, row db.Member, now time.Time) error {
 	if row.IsAdmin {
 		if err := RequireOtherActiveAdmin(ctx, tx, row.OrgID, row.ID); err != nil {
 			return err
 		}
 	}
-	if err := db.New(tx).MarkMemberRemoved(ctx, row.ID); err != nil {
+	if err := db.New(tx).MarkMemberRemoved(ctx, db.MarkMemberRemovedParams{ID: row.ID, Now: now}); err != nil {
 		return fmt.Errorf("remove member %s: %w", row.ID, err)
 	}
 	live.RecordMemberChange(ctx, row.OrgID, row.ID, api.ResourceMe, api.ResourceMembers, api.ResourceOnsite)

@@ -18,7 +18,8 @@ UPDATE members SET status = 'active', auth_user_id = @auth_user_id, language = c
 UPDATE members SET role = 'manager', is_admin = true WHERE id = @id;
 
 -- name: MarkMemberRemoved :exec
-UPDATE members SET status = 'removed', is_admin = false WHERE id = @id;
+UPDATE members SET status = 'removed', is_admin = false, removed_at = sqlc.arg(now)::timestamptz
+WHERE id = @id AND status <> 'removed';
 
 -- name: EraseMemberEmail :exec
 UPDATE members SET email = NULL, auth_user_id = NULL WHERE id = @id;

@@ -17,7 +17,7 @@ func (h Handler) RemoveMember(ctx context.Context, request api.RemoveMemberReque
 		if err != nil {
 			return err
 		}
-		return Remove(ctx, tx, actor, row)
+		return Remove(ctx, tx, actor, row, h.Env.Now())
 	})
 	return api.RemoveMember204Response{}, err
 }

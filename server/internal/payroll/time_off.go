@@ -3,6 +3,7 @@ package payroll
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -73,7 +74,24 @@ func computeTimeOff(ctx context.Context, tx db.DBTX, period timesheet.Period) (m
 	if err != nil {
 		return nil, fmt.Errorf("list schedules of members with time off: %w", err)
 	}
-	return sumRemovedShifts(schedule.ExpandShifts(days, requests, period.Range, period.Policy.Location)), nil
+	shifts, err := dropShiftsAfterRemoval(ctx, queries, schedule.ExpandShifts(days, requests, period.Range, period.Policy.Location), memberIDs)
+	return sumRemovedShifts(shifts), err
+}
+
+// dropShiftsAfterRemoval keeps a removed member's schedule from yielding time off after they have left.
+func dropShiftsAfterRemoval(ctx context.Context, queries *db.Queries, shifts []schedule.Shift, memberIDs []uuid.UUID) ([]schedule.Shift, error) {
+	removals, err := queries.ListMemberRemovalTimes(ctx, memberIDs)
+	if err != nil {
+		return nil, fmt.Errorf("list removal times: %w", err)
+	}
+	removalTimes := make(map[uuid.UUID]time.Time, len(removals))
+	for _, removal := range removals {
+		removalTimes[removal.ID] = removal.RemovedAt
+	}
+	return slices.DeleteFunc(shifts, func(shift schedule.Shift) bool {
+		removedAt, isRemoved := removalTimes[shift.MemberID]
+		return isRemoved && shift.Start.After(removedAt)
+	}), nil
 }
 
 // sumRemovedShifts expects shifts ordered by start. An overnight shift can overlap the next date's, and those minutes count once.

@@ -26,7 +26,7 @@ func deleteAccount(ctx context.Context, env *app.Environment, actor identity.Act
 		if row.Email == nil {
 			return nil // A concurrent request has deleted the account.
 		}
-		if err := member.Erase(ctx, tx, row); err != nil {
+		if err := member.Erase(ctx, tx, row, env.Now()); err != nil {
 			return err
 		}
 		if err := auth.EraseUser(ctx, tx, *row.Email); err != nil {
