@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { getErrorMessage, isConnectionError } from '@/lib/api/errorMessage';
+import { getErrorMessage, isApiError, isConnectionError } from '@/lib/api/errorMessage';
 import { getText } from '@/lib/i18n';
 import { getToneColors, useColors, type Tone } from '@/lib/theme/useTheme';
 
@@ -56,13 +56,14 @@ export function EmptyState({ icon, title, message, tone = 'accent', action }: Em
 /** Tells being offline from a server fault. */
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const isOffline = isConnectionError(error);
+  const isGone = isApiError(error) && error.code === 'not_found';
   return (
     <EmptyState
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       tone={isOffline ? 'warning' : 'danger'}
       title={getText(isOffline ? 'ui.errorState.offline' : 'ui.errorState.failed')}
       message={getErrorMessage(error)}
-      action={{ label: getText('ui.actions.retry'), icon: 'refresh', onPress: onRetry }}
+      action={isGone ? undefined : { label: getText('ui.actions.retry'), icon: 'refresh', onPress: onRetry }}
     />
   );
 }
