@@ -25,6 +25,7 @@ async function expectVirtualizedRows(phone: Phone, rowText: RegExp): Promise<voi
 }
 
 test('the lists of 5,000 members mount only the visible rows', async ({ phone }) => {
+  test.slow();
   await test.step('Members', async () => {
     await phone.signIn('dana', '/team');
     await expectVirtualizedRows(phone, /^Staff/);

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
+import type { TimeEntry } from '@arrivo/api-client';
+
 import type { Company } from './support/Company';
 import { expect, parseLocalTime, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
@@ -13,6 +15,21 @@ async function punchFirstWeek(company: Company) {
     await company.punchShift('maya', { start: `2027-02-${day} 08:00`, end: `2027-02-${day} 16:00` });
   }
   return company.punchShift('maya', { start: '2027-02-05 08:00', end: '2027-02-05 15:00' });
+}
+
+/** Asks, as Maya, to move the end of `friday` from 15:00 to 18:00. */
+async function requestLateEnd(company: Company, friday: TimeEntry): Promise<void> {
+  const maya = await company.connectAs('maya');
+  await maya.post('/corrections', {
+    body: {
+      id: randomUUID(),
+      timeEntryId: friday.id,
+      proposedStart: friday.start,
+      proposedEnd: parseLocalTime('2027-02-05 18:00'),
+      proposedBreaksMin: 0,
+      reason: 'Stayed to unload a late truck.',
+    },
+  });
 }
 
 async function selectFormat(phone: Phone, formatName: string): Promise<void> {
@@ -47,16 +64,7 @@ test('a correction between two payrolls is paid once, with the second', async ({
 
   await phone.setTime('2027-03-01 09:00');
   await company.punchShift('maya', { start: '2027-02-16 08:00', end: '2027-02-16 16:00' });
-  await maya.post('/corrections', {
-    body: {
-      id: randomUUID(),
-      timeEntryId: friday.id,
-      proposedStart: friday.start,
-      proposedEnd: parseLocalTime('2027-02-05 18:00'),
-      proposedBreaksMin: 0,
-      reason: 'Stayed to unload a late truck.',
-    },
-  });
+  await requestLateEnd(company, friday);
   await phone.pressButton(/Maya Chen.*Correction/);
   await phone.pressButton(/^Approve/);
   await expect(phone.getText('All caught up')).toBeVisible();
@@ -114,6 +122,17 @@ test('the close summary leads back to the people who have not confirmed', async 
   await phone.pressButton(/Not confirmed/);
 
   await expect(phone.getText('Remind 1')).toBeVisible();
+});
+
+test('the close summary opens Approvals for a pending correction', async ({ phone, company }) => {
+  await company.setTime('2027-02-15 09:00');
+  await requestLateEnd(company, await punchFirstWeek(company));
+  await phone.signIn('dana', PAYROLL_URL);
+  await phone.pressButton('Close period');
+
+  await phone.pressButton(/Corrections waiting for you/);
+
+  await expect(phone.getText('1 waiting for you')).toBeVisible();
 });
 
 test('a reminder reaches the member who has not confirmed', async ({ phone, company }) => {
