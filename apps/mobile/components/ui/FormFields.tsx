@@ -16,7 +16,7 @@ type Unbound<Props> = Omit<Props, 'value' | 'onChange' | 'error'>;
 
 function useBoundProps<Values extends FieldValues, Output>({ control, name }: Binding<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
-  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
+  return { ref: field.ref, value: field.value, onChange: field.onChange, error: fieldState.error?.message };
 }
 
 export function FormTextField<Values extends FieldValues, Output>({
@@ -24,17 +24,9 @@ export function FormTextField<Values extends FieldValues, Output>({
   name,
   ...props
 }: Binding<Values, Output> & Unbound<TextFieldProps>) {
-  const { field, fieldState } = useController({ control, name });
+  const { ref, ...boundProps } = useBoundProps({ control, name });
   // With the ref, a refused submit focuses the first invalid field, which scrolls it into view.
-  return (
-    <TextField
-      {...props}
-      ref={field.ref}
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
-  );
+  return <TextField {...props} {...boundProps} ref={ref} />;
 }
 
 export function FormDateTimeField<Values extends FieldValues, Output>({
@@ -42,7 +34,8 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
   name,
   ...props
 }: Binding<Values, Output> & Unbound<ComponentProps<typeof DateTimeField>>) {
-  return <DateTimeField {...props} {...useBoundProps({ control, name })} />;
+  const { value, onChange, error } = useBoundProps({ control, name });
+  return <DateTimeField {...props} value={value} onChange={onChange} error={error} />;
 }
 
 export function FormSelectField<Values extends FieldValues, Output>({
@@ -50,7 +43,8 @@ export function FormSelectField<Values extends FieldValues, Output>({
   name,
   ...props
 }: Binding<Values, Output> & Unbound<ComponentProps<typeof SelectField<unknown>>>) {
-  return <SelectField {...props} {...useBoundProps({ control, name })} />;
+  const { value, onChange, error } = useBoundProps({ control, name });
+  return <SelectField {...props} value={value} onChange={onChange} error={error} />;
 }
 
 /** Shows the submit error that belongs to no field. Put it in the footer, above the button. */

@@ -21,10 +21,13 @@ const SLIDER_STEP_M = 10;
 
 /** The radius, as a slider and as a typed number. */
 export function RadiusField({ form }: { form: SiteForm }) {
-  const { field, fieldState } = useController({ control: form.control, name: 'radiusM' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name: 'radiusM' });
   const { fontScale } = useWindowDimensions();
   const label = getText('siteForm.radius.label');
-  const typedRadiusM = Number(field.value);
+  const typedRadiusM = Number(value);
 
   return (
     <View className="gap-1">
@@ -33,10 +36,10 @@ export function RadiusField({ form }: { form: SiteForm }) {
         <View style={{ width: 56 + 44 * fontScale }}>
           <TextField
             label={label}
-            ref={field.ref}
+            ref={ref}
             isLabelHidden
-            value={field.value}
-            onChange={field.onChange}
+            value={value}
+            onChange={onChange}
             keyboardType="number-pad"
             maxLength={4}
             suffix="m"
@@ -45,11 +48,11 @@ export function RadiusField({ form }: { form: SiteForm }) {
       </View>
       <Slider
         label={getText('siteForm.radius.sliderLabel')}
-        value={clampRadiusM(field.value)}
+        value={clampRadiusM(value)}
         min={MIN_RADIUS_M}
         max={MAX_RADIUS_M}
         step={SLIDER_STEP_M}
-        onChange={(radiusM) => field.onChange(String(radiusM))}
+        onChange={(radiusM) => onChange(String(radiusM))}
       />
       <View className="flex-row gap-3">
         <Text variant="secondary">{MIN_RADIUS_M} m</Text>
