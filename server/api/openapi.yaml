@@ -617,8 +617,18 @@ paths:
       operationId: listRequests
       summary: Lists corrections, time off and site requests, 20 a page.
       parameters:
-        - { name: scope, in: query, description: Defaults to `mine`., schema: { $ref: '#/components/schemas/RequestScope' } }
-        - { name: kind, in: query, description: Defaults to all kinds., schema: { $ref: '#/components/schemas/RequestKind' } }
+        - {
+            name: scope,
+            in: query,
+            description: Defaults to `mine`.,
+            schema: { $ref: '#/components/schemas/RequestScope' },
+          }
+        - {
+            name: kind,
+            in: query,
+            description: Defaults to all kinds.,
+            schema: { $ref: '#/components/schemas/RequestKind' },
+          }
         - { $ref: '#/components/parameters/Cursor' }
       responses:
         '200':
@@ -764,10 +774,25 @@ paths:
       summary: Lists members by name, 50 per page.
       x-role: manager
       parameters:
-        - { name: search, in: query, description: 'Part of a name or email. Case and accents are ignored.', schema: { type: string, maxLength: 100 } }
+        - {
+            name: search,
+            in: query,
+            description: 'Part of a name or email. Case and accents are ignored.',
+            schema: { type: string, maxLength: 100 },
+          }
         - { name: filter, in: query, schema: { $ref: '#/components/schemas/MemberFilter' } }
-        - { name: siteId, in: query, description: Only members assigned to this site., schema: { type: string, format: uuid } }
-        - { name: excludeSiteId, in: query, description: Only members not assigned to this site., schema: { type: string, format: uuid } }
+        - {
+            name: siteId,
+            in: query,
+            description: Only members assigned to this site.,
+            schema: { type: string, format: uuid },
+          }
+        - {
+            name: excludeSiteId,
+            in: query,
+            description: Only members not assigned to this site.,
+            schema: { type: string, format: uuid },
+          }
         - { $ref: '#/components/parameters/Cursor' }
       responses:
         '200':
@@ -1004,7 +1029,12 @@ components:
         email: { type: string, maxLength: 320 }
         code: { type: string, pattern: '^[0-9]{6}$' }
         organizationId: { type: string, format: uuid }
-        deviceId: { type: string, maxLength: 100, description: The new session replaces the member's previous one on this device. }
+        deviceId:
+          {
+            type: string,
+            maxLength: 100,
+            description: The new session replaces the member's previous one on this device.,
+          }
         deviceName: { type: string, maxLength: 100 }
         language: { $ref: '#/components/schemas/Language' }
     SignInOrganization:
@@ -1077,12 +1107,24 @@ components:
       type: object
       required: [version, start, end, breaks, reason]
       properties:
-        version: { type: integer, minimum: 1, maximum: 1000000, description: The version that the caller saw. Another stored version gives 409 `entry_changed`. }
+        version:
+          {
+            type: integer,
+            minimum: 1,
+            maximum: 1000000,
+            description: The version that the caller saw. Another stored version gives 409 `entry_changed`.,
+          }
         siteId: { type: string, format: uuid, description: Defaults to the entry's site. }
         start: { type: string, format: date-time }
         end: { type: string, format: date-time }
         breaks: { type: array, items: { $ref: '#/components/schemas/BreakInput' }, maxItems: 50 }
-        unpaidBreakMinutes: { type: integer, minimum: 0, maximum: 1440, description: Defaults to the unpaid total of `breaks`. It may exceed that by the untimed minutes that the entry already has. }
+        unpaidBreakMinutes:
+          {
+            type: integer,
+            minimum: 0,
+            maximum: 1440,
+            description: Defaults to the unpaid total of `breaks`. It may exceed that by the untimed minutes that the entry already has.,
+          }
         reason: { type: string, minLength: 5, maxLength: 500 }
     EntryVoidInput:
       type: object
@@ -1153,7 +1195,12 @@ components:
         memberName: { type: string }
         site: { $ref: '#/components/schemas/EntrySite' }
         revisions: { type: array, items: { $ref: '#/components/schemas/EntryRevision' }, description: Oldest first. }
-        punches: { type: array, items: { $ref: '#/components/schemas/EntryPunch' }, description: Oldest first. A pending or cancelled exit is omitted. }
+        punches:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/EntryPunch' },
+            description: Oldest first. A pending or cancelled exit is omitted.,
+          }
     CorrectionInput:
       type: object
       required: [id, proposedStart, proposedEnd, proposedBreaksMin, reason]
@@ -1164,12 +1211,33 @@ components:
         isVoid: { type: boolean, description: Asks to void the entry. The proposed values are then ignored. }
         proposedStart: { type: string, format: date-time }
         proposedEnd: { type: string, format: date-time }
-        proposedBreaksMin: { type: integer, minimum: 0, maximum: 1440, description: The unpaid total. Without `proposedBreaks` it replaces the entry's unpaid total. }
+        proposedBreaksMin:
+          {
+            type: integer,
+            minimum: 0,
+            maximum: 1440,
+            description: The unpaid total. Without `proposedBreaks` it replaces the entry's unpaid total.,
+          }
         proposedBreaks: { type: array, items: { $ref: '#/components/schemas/BreakInput' }, maxItems: 50 }
         reason: { type: string, minLength: 5, maxLength: 500 }
     CorrectionRequest:
       type: object
-      required: [kind, id, memberId, memberName, isVoid, proposedStart, proposedEnd, proposedWorkDate, proposedBreaksMin, proposedWorkedMinutes, reason, state, createdAt]
+      required:
+        [
+          kind,
+          id,
+          memberId,
+          memberName,
+          isVoid,
+          proposedStart,
+          proposedEnd,
+          proposedWorkDate,
+          proposedBreaksMin,
+          proposedWorkedMinutes,
+          reason,
+          state,
+          createdAt,
+        ]
       properties:
         kind: { type: string, enum: [correction] }
         id: { type: string, format: uuid }
@@ -1186,7 +1254,11 @@ components:
         proposedBreaks: { type: array, items: { $ref: '#/components/schemas/BreakSnapshot' } }
         proposedWorkedMinutes: { type: integer }
         recorded: { $ref: '#/components/schemas/EntrySnapshot' }
-        isOutdated: { type: boolean, description: True for a pending request whose entry changed since submission. It can no longer be approved. }
+        isOutdated:
+          {
+            type: boolean,
+            description: True for a pending request whose entry changed since submission. It can no longer be approved.,
+          }
         scheduledStart: { type: string, format: date-time }
         scheduledEnd: { type: string, format: date-time }
         reason: { type: string }
@@ -1238,14 +1310,19 @@ components:
         error: { type: string, description: 'Names the row, the column and the cause.' }
         errorCode: { $ref: '#/components/schemas/ImportErrorCode' }
         errorColumn: { $ref: '#/components/schemas/ImportColumn' }
-        errorValue: { type: string, description: 'The offending text, or for `duplicate` the number of the earlier row.' }
+        errorValue:
+          { type: string, description: 'The offending text, or for `duplicate` the number of the earlier row.' }
     ImportResult:
       type: object
       required: [rows, ignoredColumns]
       properties:
         rows: { type: array, items: { $ref: '#/components/schemas/ImportRow' } }
         ignoredColumns: { type: array, items: { type: string }, description: Headers that the import does not use. }
-    Resource: { type: string, enum: [me, shiftState, entries, hours, requests, notifications, onsite, members, sites, schedule, payroll] }
+    Resource:
+      {
+        type: string,
+        enum: [me, shiftState, entries, hours, requests, notifications, onsite, members, sites, schedule, payroll],
+      }
     LiveAuthentication:
       type: object
       description: The only message that a client sends on the `GET /events` WebSocket, within 10 seconds of opening it.
@@ -1286,7 +1363,8 @@ components:
         memberId: { type: string, format: uuid }
         displayName: { type: string }
         status: { $ref: '#/components/schemas/PresenceStatus' }
-        statusStartedAt: { type: string, format: date-time, description: 'The start of the entry, or of the open break.' }
+        statusStartedAt:
+          { type: string, format: date-time, description: 'The start of the entry, or of the open break.' }
     AbsenceStatus:
       type: string
       description: |
@@ -1302,7 +1380,12 @@ components:
         displayName: { type: string }
         status: { $ref: '#/components/schemas/AbsenceStatus' }
         shift: { $ref: '#/components/schemas/UnattendedShift' }
-        lastSyncAt: { type: string, format: date-time, description: When the member's phone last reached the server. Set only with `shift`. }
+        lastSyncAt:
+          {
+            type: string,
+            format: date-time,
+            description: When the member's phone last reached the server. Set only with `shift`.,
+          }
         clockedOutAt: { type: string, format: date-time, description: Set for `clockedOut`. }
         timeOffType: { $ref: '#/components/schemas/TimeOffType' }
     UnattendedShift:
@@ -1315,7 +1398,17 @@ components:
         siteId: { type: string, format: uuid }
     NotificationKind:
       type: string
-      enum: [reconfirm, confirmReminder, requestSubmitted, requestDecided, entryChanged, timeOffChanged, timeOffWithdrawn, scheduleChanged]
+      enum:
+        [
+          reconfirm,
+          confirmReminder,
+          requestSubmitted,
+          requestDecided,
+          entryChanged,
+          timeOffChanged,
+          timeOffWithdrawn,
+          scheduleChanged,
+        ]
     NotificationSubject:
       type: object
       description: What a notice is about. Each kind sets the fields that its text and its link need.
@@ -1328,7 +1421,11 @@ components:
         periodStart: { type: string, format: date, description: First date of a pay period or of time off. }
         periodEnd: { type: string, format: date, description: Last date of a pay period or of time off. }
         siteName: { type: string }
-        isCancelled: { type: boolean, description: 'On `timeOffChanged`, whether the time off was cancelled instead of shortened.' }
+        isCancelled:
+          {
+            type: boolean,
+            description: 'On `timeOffChanged`, whether the time off was cancelled instead of shortened.',
+          }
         actorName: { type: string }
         note: { type: string }
     Notification:
@@ -1350,7 +1447,13 @@ components:
     NotificationReadInput:
       type: object
       properties:
-        ids: { type: array, items: { type: string, format: uuid }, maxItems: 100, description: Defaults to the whole inbox. }
+        ids:
+          {
+            type: array,
+            items: { type: string, format: uuid },
+            maxItems: 100,
+            description: Defaults to the whole inbox.,
+          }
     DeviceTokenInput:
       type: object
       required: [platform, token]
@@ -1372,7 +1475,8 @@ components:
         timeOffType: { $ref: '#/components/schemas/TimeOffType' }
     Hours:
       type: object
-      required: [startDate, endDate, totalMinutes, regularMinutes, overtimeMinutes, doubleTimeMinutes, scheduledMinutes, days]
+      required:
+        [startDate, endDate, totalMinutes, regularMinutes, overtimeMinutes, doubleTimeMinutes, scheduledMinutes, days]
       properties:
         startDate: { type: string, format: date }
         endDate: { type: string, format: date }
@@ -1384,7 +1488,8 @@ components:
         days: { type: array, items: { $ref: '#/components/schemas/HoursDay' } }
         confirmation: { $ref: '#/components/schemas/PeriodConfirmation' }
         confirmBlockReason: { $ref: '#/components/schemas/ConfirmBlockReason' }
-        confirmBlockDate: { type: string, format: date, description: Work date of the entry or correction that blocks confirmation. }
+        confirmBlockDate:
+          { type: string, format: date, description: Work date of the entry or correction that blocks confirmation. }
         isClosed: { type: boolean, description: Whether payroll has closed the period. }
     PeriodConfirmationInput:
       type: object
@@ -1404,11 +1509,28 @@ components:
         confirmedAt: { type: string, format: date-time }
     PayrollReport:
       type: object
-      required: [periodStart, periodEnd, status, overtimeRule, totalMinutes, regularMinutes, overtimeMinutes, doubleTimeMinutes, members, sites]
+      required:
+        [
+          periodStart,
+          periodEnd,
+          status,
+          overtimeRule,
+          totalMinutes,
+          regularMinutes,
+          overtimeMinutes,
+          doubleTimeMinutes,
+          members,
+          sites,
+        ]
       properties:
         periodStart: { type: string, format: date }
         periodEnd: { type: string, format: date }
-        previousPeriodStart: { type: string, format: date, description: Absent when the period starts before both the organization and its first entry. }
+        previousPeriodStart:
+          {
+            type: string,
+            format: date,
+            description: Absent when the period starts before both the organization and its first entry.,
+          }
         nextPeriodStart: { type: string, format: date, description: Absent until the period has ended. }
         status: { $ref: '#/components/schemas/PayrollStatus' }
         overtimeRule: { $ref: '#/components/schemas/OvertimeRule' }
@@ -1420,7 +1542,12 @@ components:
         overtimeMinutes: { type: integer }
         doubleTimeMinutes: { type: integer }
         members: { type: array, items: { $ref: '#/components/schemas/PayrollMember' }, description: Ordered by name. }
-        sites: { type: array, items: { $ref: '#/components/schemas/PayrollSite' }, description: 'Ordered by hours, most first.' }
+        sites:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/PayrollSite' },
+            description: 'Ordered by hours, most first.',
+          }
     PayrollStatus:
       type: string
       enum: [inProgress, lastDay, ended, closed]
@@ -1428,7 +1555,18 @@ components:
     PayrollMember:
       type: object
       description: The minutes are those worked in the period. They exclude adjustments and time off.
-      required: [memberId, displayName, status, totalMinutes, regularMinutes, overtimeMinutes, doubleTimeMinutes, adjustments, issues]
+      required:
+        [
+          memberId,
+          displayName,
+          status,
+          totalMinutes,
+          regularMinutes,
+          overtimeMinutes,
+          doubleTimeMinutes,
+          adjustments,
+          issues,
+        ]
       properties:
         memberId: { type: string, format: uuid }
         displayName: { type: string }
@@ -1441,7 +1579,12 @@ components:
         remainder: { $ref: '#/components/schemas/PayrollRemainder' }
         timeOff: { $ref: '#/components/schemas/PayrollTimeOff' }
         confirmedAt: { type: string, format: date-time }
-        issues: { type: array, items: { $ref: '#/components/schemas/PayrollIssue' }, description: 'The present state, also in a closed period. Most severe first.' }
+        issues:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/PayrollIssue' },
+            description: 'The present state, also in a closed period. Most severe first.',
+          }
     PayrollAdjustment:
       type: object
       description: A late change to the closed period that it names. Minutes may be negative.
@@ -1512,14 +1655,43 @@ components:
       enum: [payroll_id_missing, payroll_id_too_long, payroll_id_duplicate, first_name_missing, last_name_missing]
     PayrollSettingDefect:
       type: string
-      enum: [company_code_missing, company_code_invalid, regular_earning_code_missing, overtime_earning_code_missing, double_time_earning_code_missing]
+      enum:
+        [
+          company_code_missing,
+          company_code_invalid,
+          regular_earning_code_missing,
+          overtime_earning_code_missing,
+          double_time_earning_code_missing,
+        ]
     ExportedRows:
       type: array
       description: Stored rows with every column, named in camelCase. A null column is omitted.
       items: { type: object, additionalProperties: true }
     DataExport:
       type: object
-      required: [exportedAt, organizationName, timezone, profile, sites, schedule, invitations, entries, entryRevisions, punches, corrections, timeOff, siteRequests, confirmations, payrollTotals, payrollEntries, payrollAdjustments, notifications, sessions, deviceTokens]
+      required:
+        [
+          exportedAt,
+          organizationName,
+          timezone,
+          profile,
+          sites,
+          schedule,
+          invitations,
+          entries,
+          entryRevisions,
+          punches,
+          corrections,
+          timeOff,
+          siteRequests,
+          confirmations,
+          payrollTotals,
+          payrollEntries,
+          payrollAdjustments,
+          notifications,
+          sessions,
+          deviceTokens,
+        ]
       properties:
         exportedAt: { type: string, format: date-time }
         organizationName: { type: string }
@@ -1553,7 +1725,8 @@ components:
         at: { type: string, format: date-time }
         trigger: { $ref: '#/components/schemas/PunchTrigger' }
         siteId: { type: string, format: uuid }
-        targetEventId: { type: string, format: uuid, description: 'The `in` of the entry, or on an `undo` the punch to undo.' }
+        targetEventId:
+          { type: string, format: uuid, description: 'The `in` of the entry, or on an `undo` the punch to undo.' }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
         accuracyM: { type: number, format: double, minimum: 0 }
@@ -1577,7 +1750,8 @@ components:
             Why the punch did not apply. With `conflict`: no_entry, entry_voided, entry_corrected, entry_overlap, entry_too_long,
             entry_closed, before_start, end_mismatch or newer_entry. With `rejected`: unknown_site, time_out_of_range,
             not_undoable, undo_expired or too_many_breaks.
-        timeEntryId: { type: string, format: uuid, description: The entry that the punch applied to or conflicted with. }
+        timeEntryId:
+          { type: string, format: uuid, description: The entry that the punch applied to or conflicted with. }
     PunchBatchResult:
       type: object
       required: [results, entries]
@@ -1600,10 +1774,25 @@ components:
       type: object
       required: [sites, windows, recentEntries, timezone, undoWindowMin, maxPaidBreakMinutes, serverTime]
       properties:
-        sites: { type: array, items: { $ref: '#/components/schemas/Site' }, description: The assigned active sites and the open entry's site. }
-        windows: { type: array, items: { $ref: '#/components/schemas/MonitoringWindow' }, description: From yesterday to 14 days ahead. }
+        sites:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/Site' },
+            description: The assigned active sites and the open entry's site.,
+          }
+        windows:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/MonitoringWindow' },
+            description: From yesterday to 14 days ahead.,
+          }
         openEntry: { $ref: '#/components/schemas/TimeEntry' }
-        recentEntries: { type: array, items: { $ref: '#/components/schemas/TimeEntry' }, description: Entries that started in the last 48 hours and are not voided. }
+        recentEntries:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/TimeEntry' },
+            description: Entries that started in the last 48 hours and are not voided.,
+          }
         timezone: { type: string }
         undoWindowMin: { type: integer }
         maxPaidBreakMinutes: { type: integer }
@@ -1611,7 +1800,11 @@ components:
     EntrySource: { type: string, enum: [auto, manual, corrected] }
     EntryState: { type: string, enum: [open, closed, voided] }
     SyncState: { type: string, enum: [pending, synced, conflict] }
-    EntryFlag: { type: string, enum: [offSite, noLocation, mockLocation, clockSkew, shortEntry, lateExit, duringTimeOff, selfApproved] }
+    EntryFlag:
+      {
+        type: string,
+        enum: [offSite, noLocation, mockLocation, clockSkew, shortEntry, lateExit, duringTimeOff, selfApproved],
+      }
     Break:
       type: object
       required: [id, timeEntryId, start, paid]
@@ -1638,7 +1831,22 @@ components:
         at: { type: string, format: date-time }
     TimeEntry:
       type: object
-      required: [id, memberId, start, workDate, source, state, syncState, isMissingClockOut, breaks, unpaidBreakMinutes, workedMinutes, flags, version]
+      required:
+        [
+          id,
+          memberId,
+          start,
+          workDate,
+          source,
+          state,
+          syncState,
+          isMissingClockOut,
+          breaks,
+          unpaidBreakMinutes,
+          workedMinutes,
+          flags,
+          version,
+        ]
       properties:
         id: { type: string, format: uuid }
         memberId: { type: string, format: uuid }
@@ -1756,7 +1964,12 @@ components:
       description: What an approval would change. Present only in the `pending` scope.
       required: [shiftDates, shiftCount, scheduledMinutes, overlapping, overlappingCount]
       properties:
-        shiftDates: { type: array, items: { type: string, format: date }, description: The dates on which a scheduled shift starts. }
+        shiftDates:
+          {
+            type: array,
+            items: { type: string, format: date },
+            description: The dates on which a scheduled shift starts.,
+          }
         shiftCount: { type: integer }
         scheduledMinutes: { type: integer }
         overlapping:
@@ -1825,7 +2038,23 @@ components:
     SiteStatus: { type: string, enum: [active, archived] }
     Organization:
       type: object
-      required: [id, name, timezone, payPeriodKind, payPeriodAnchor, weekStartDay, undoWindowMin, maxPaidBreakMinutes, overtimeRule, weeklyOvertimeThresholdMinutes, payrollCompanyCode, regularEarningCode, overtimeEarningCode, doubleTimeEarningCode]
+      required:
+        [
+          id,
+          name,
+          timezone,
+          payPeriodKind,
+          payPeriodAnchor,
+          weekStartDay,
+          undoWindowMin,
+          maxPaidBreakMinutes,
+          overtimeRule,
+          weeklyOvertimeThresholdMinutes,
+          payrollCompanyCode,
+          regularEarningCode,
+          overtimeEarningCode,
+          doubleTimeEarningCode,
+        ]
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
@@ -1859,7 +2088,22 @@ components:
         doubleTimeEarningCode: { type: string, maxLength: 20 }
     Member:
       type: object
-      required: [id, orgId, displayName, firstName, lastName, payrollId, role, isAdmin, isOvertimeExempt, status, language, siteIds, createdAt]
+      required:
+        [
+          id,
+          orgId,
+          displayName,
+          firstName,
+          lastName,
+          payrollId,
+          role,
+          isAdmin,
+          isOvertimeExempt,
+          status,
+          language,
+          siteIds,
+          createdAt,
+        ]
       properties:
         id: { type: string, format: uuid }
         orgId: { type: string, format: uuid }
@@ -1917,7 +2161,12 @@ components:
       type: object
       required: [name, lat, lng, radiusM]
       properties:
-        id: { type: string, format: uuid, description: Chosen by the client. A retry with the same id creates no second site. }
+        id:
+          {
+            type: string,
+            format: uuid,
+            description: Chosen by the client. A retry with the same id creates no second site.,
+          }
         name: { type: string, minLength: 1, maxLength: 100 }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
@@ -1991,10 +2240,12 @@ components:
         role: { $ref: '#/components/schemas/Role' }
         isAdmin: { type: boolean }
         status: { $ref: '#/components/schemas/MemberStatus' }
-        invitationExpiresAt: { type: string, format: date-time, description: Of an invited member's pending invitation. }
+        invitationExpiresAt:
+          { type: string, format: date-time, description: Of an invited member's pending invitation. }
         hasSite: { type: boolean, description: The member is assigned to an active site. }
         hasSchedule: { type: boolean, description: 'The member has a weekly shift, or a dated one from today on.' }
-        hasConfirmedLastPeriod: { type: boolean, description: The member confirmed the pay period before the current one. }
+        hasConfirmedLastPeriod:
+          { type: boolean, description: The member confirmed the pay period before the current one. }
     MemberCounts:
       type: object
       description: The organization's total for each filter. Only on the first page of a list without a search.
@@ -2018,7 +2269,8 @@ components:
         member: { $ref: '#/components/schemas/Member' }
         hasSite: { type: boolean }
         hasSchedule: { type: boolean }
-        invitationExpiresAt: { type: string, format: date-time, description: Of an invited member's pending invitation. }
+        invitationExpiresAt:
+          { type: string, format: date-time, description: Of an invited member's pending invitation. }
         openEntryStart: { type: string, format: date-time, description: Start of the member's latest open entry. }
         periods:
           type: array
@@ -2037,7 +2289,8 @@ components:
       required: [periods]
       properties:
         periods: { type: array, items: { $ref: '#/components/schemas/DateRange' } }
-        effectiveFrom: { type: string, format: date, description: 'First date of the new rule, when that lies in the future.' }
+        effectiveFrom:
+          { type: string, format: date, description: 'First date of the new rule, when that lies in the future.' }
     Checklist:
       type: object
       required: [hasSite, hasInvitedMember, hasScheduledMember, hasEntry]
