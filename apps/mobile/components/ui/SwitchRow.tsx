@@ -21,6 +21,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
       {...rowProps}
       trailing={
         <Switch
+          accessible
           accessibilityLabel={rowProps.title}
           color={colors.accent}
           value={value}
