@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useForm, type Control } from 'react-hook-form';
+import { useForm, useWatch, type Control } from 'react-hook-form';
 
 import { ListCard } from '@/components/ui/Card';
 import { FormSelectField, FormTextField } from '@/components/ui/FormFields';
@@ -11,6 +11,8 @@ import { useMe } from '@/features/session/context';
 import { useAdapters } from '@/lib/adapters/context';
 import { getText } from '@/lib/i18n';
 import { formatWeekday } from '@/lib/time/formatter';
+import { useNow } from '@/lib/time/useNow';
+import { formatUtcOffset } from '@/lib/time/zonedTime';
 
 import { AdminOnlyScreen } from './AdminOnlyScreen';
 import { PayPeriodFields } from './PayPeriodFields';
@@ -30,6 +32,7 @@ const MINUTE_SETTINGS = ['undoWindowMin', 'maxPaidBreakMinutes'] as const;
 
 function SettingsFields({ control }: { control: Control<SettingsFormValues, unknown, Settings> }) {
   const { device } = useAdapters();
+  const utcOffset = formatUtcOffset(useNow(), useWatch({ control, name: 'timezone' }));
   const { organization } = useMe();
   return (
     <>
@@ -38,7 +41,7 @@ function SettingsFields({ control }: { control: Control<SettingsFormValues, unkn
         control={control}
         name="timezone"
         label={getText('settings.fields.timezone')}
-        hint={getText('settings.hints.timezone')}
+        hint={[utcOffset, getText('settings.hints.timezone')].filter(Boolean).join(' · ')}
         options={listTimeZoneOptions([organization.timezone, device.timeZone])}
       />
       <SectionHeader title={getText('settings.sections.pay')} />

@@ -1,6 +1,6 @@
 import { addDaysToDate, listDates } from './dates';
 import { createFormatter, formatDateRange, formatDuration, formatElapsed } from './formatter';
-import { resolveWallClock } from './zonedTime';
+import { formatUtcOffset, resolveWallClock } from './zonedTime';
 
 const NEW_YORK_PHONE = { timeZone: 'America/New_York', uses24HourClock: true };
 
@@ -62,4 +62,11 @@ test.each([
 
 test('steps through dates across a daylight saving change', () => {
   expect(listDates('2027-03-13', addDaysToDate('2027-03-13', 2))).toEqual(['2027-03-13', '2027-03-14', '2027-03-15']);
+});
+
+test.each([
+  ['2027-03-14T06:59Z', 'UTC−05:00'],
+  ['2027-03-14T07:00Z', 'UTC−04:00'],
+])("formats New York's offset at %s", (instant, expected) => {
+  expect(formatUtcOffset(instant, 'America/New_York')).toBe(expected);
 });

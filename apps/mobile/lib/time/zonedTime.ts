@@ -1,5 +1,7 @@
 // Conversions between instants and a zone's wall clock. They use Intl, because date-fns-tz's results depend on the
 // phone's own zone around daylight saving changes.
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+
 import { DAY_MS, toEpochMs, truncateToMinute, type Instant } from './units';
 
 export interface WallClock {
@@ -66,6 +68,12 @@ function parseAsUtc({ date, time }: WallClock): number {
 
 export function getUtcOffsetMs(instant: Instant, timeZone: string): number {
   return parseAsUtc(getWallClock(instant, timeZone)) - truncateToMinute(instant);
+}
+
+/** Returns "UTC−05:00". Unlike its time of day, date-fns-tz's offset does not depend on the phone's zone. */
+export function formatUtcOffset(instant: Instant, timeZone: string): string | undefined {
+  const name = findSupportedName(timeZone);
+  return name && `UTC${formatInTimeZone(toEpochMs(instant), name, 'xxx').replace('-', '−')}`;
 }
 
 /** Returns the instant of a wall-clock time. A skipped time moves forward, and a repeated one means the first. */
