@@ -13,7 +13,7 @@ import (
 )
 
 var validArgs = []string{
-	"--name", " Harbor Freight ", "--timezone", "America/New_York", "--pay-period-kind", "biweekly",
+	"--name", " Harbor Logistics ", "--timezone", "America/New_York", "--pay-period-kind", "biweekly",
 	"--pay-period-anchor", "2027-02-01", "--admin-email", "dana@example.com",
 }
 
@@ -24,7 +24,7 @@ func TestParseCreateOrganizationArgs(t *testing.T) {
 
 	require.NoError(t, err)
 	require.Equal(t, organization.Input{
-		Name: "Harbor Freight", Timezone: "America/New_York",
+		Name: "Harbor Logistics", Timezone: "America/New_York",
 		PayPeriodKind: payperiod.Biweekly, PayPeriodAnchor: calendar.MustParseDate("2027-02-01"),
 	}, input)
 	require.Equal(t, invitation.Admin{Email: "dana@example.com"}, admin)

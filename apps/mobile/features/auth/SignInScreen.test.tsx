@@ -170,13 +170,13 @@ describe('code step', () => {
     const app = await renderCodeStep();
     const organizations = [
       { id: 'bakery', name: 'Corner Bakery' },
-      { id: 'harbor', name: 'Harbor Freight' },
+      { id: 'harbor', name: 'Harbor Logistics' },
     ];
     app.server.failure = new ProblemResponse(409, 'organization_required', { organizations });
     await enterCode('481726');
     app.server.failure = undefined;
 
-    await pressButton('Harbor Freight');
+    await pressButton('Harbor Logistics');
 
     expect(app.server.listRequests('post', '/auth/code/verify')[1]?.body).toMatchObject({
       code: '481726',
