@@ -51,7 +51,8 @@ func scheduleDatedShift(
 		WITH replaced AS (
 			DELETE FROM schedule_days WHERE member_id = ANY(@memberIDs) AND date BETWEEN @date AND @lastDate
 		), weekly AS (
-			SELECT DISTINCT ON (member_id) org_id, member_id, site_id FROM schedule_days WHERE member_id = ANY(@memberIDs) AND date IS NULL
+			SELECT DISTINCT ON (member_id) org_id, member_id, site_id FROM schedule_days
+			WHERE member_id = ANY(@memberIDs) AND date IS NULL AND valid_through IS NULL
 		)
 		INSERT INTO schedule_days (id, org_id, member_id, date, start_minute, end_minute, site_id)
 		SELECT gen_random_uuid(), org_id, member_id, @date, @startMinute::integer, @endMinute::integer, site_id FROM weekly

@@ -163,6 +163,18 @@ func TestPendingTimeOffListsAffectedShifts(t *testing.T) {
 	require.Equal(t, []calendar.Date{calendar.MustParseDate("2027-02-08"), calendar.MustParseDate("2027-02-12")}, impact.ShiftDates)
 }
 
+func TestPendingTimeOffListsTheShiftsThatAppliedOnPastDates(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	manager, staff := server.CreateManager(), server.CreateStaff()
+	staff.CreateScheduleDay(time.Friday, "08:00", "16:00", nil)
+	servertest.RequireStatus(t, manager.Put("/members/"+staff.ID.String()+"/schedule", api.Schedule{Days: []api.ScheduleDay{}}), http.StatusOK)
+
+	staff.RequestTimeOff("2027-01-29", "2027-02-05")
+
+	require.Equal(t, 8*60, getFirstPending[api.TimeOffRequest](t, manager).Impact.ScheduledMinutes)
+}
+
 func TestPendingTimeOffListsOverlapOfSameSiteFirst(t *testing.T) {
 	t.Parallel()
 	server := servertest.New(t)

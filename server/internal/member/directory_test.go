@@ -1,6 +1,7 @@
 package member_test
 
 import (
+	"net/http"
 	"net/url"
 	"testing"
 	"time"
@@ -132,6 +133,20 @@ func TestOnlyAnUpcomingDatedShiftCountsAsASchedule(t *testing.T) {
 
 	require.Equal(t, []string{"Past Shift"}, listNames(t, manager, "filter=needsSetup"))
 	require.Equal(t, 1, listPage(t, manager, "").Counts.NeedsSetup)
+}
+
+func TestRemovedWeeklyShiftsDoNotCountAsASchedule(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	manager := server.CreateManager()
+	server.CreateSite("Depot", manager)
+	manager.CreateScheduleDay(time.Monday, "08:00", "16:00", nil)
+
+	servertest.RequireStatus(t, manager.Put("/members/"+manager.ID.String()+"/schedule", api.Schedule{Days: []api.ScheduleDay{}}), http.StatusOK)
+
+	page := listPage(t, manager, "")
+	require.False(t, page.Items[0].HasSchedule)
+	require.Equal(t, 1, page.Counts.NeedsSetup)
 }
 
 func TestOverviewReportsThePendingInvitation(t *testing.T) {

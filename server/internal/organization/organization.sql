@@ -36,5 +36,7 @@ SELECT (
 -- name: GetChecklist :one
 SELECT EXISTS (SELECT FROM sites WHERE sites.org_id = @org_id) AS has_site,
     EXISTS (SELECT FROM members WHERE members.org_id = @org_id OFFSET 1) AS has_invited_member,
-    EXISTS (SELECT FROM schedule_days JOIN member_sites USING (member_id) WHERE schedule_days.org_id = @org_id) AS has_scheduled_member,
+    EXISTS (
+        SELECT FROM schedule_days JOIN member_sites USING (member_id) WHERE schedule_days.org_id = @org_id AND valid_through IS NULL
+    ) AS has_scheduled_member,
     EXISTS (SELECT FROM time_entries WHERE time_entries.org_id = @org_id) AS has_entry;

@@ -18,7 +18,7 @@ ORDER BY fold_text(payroll_members.display_name), payroll_members.member_id;
 -- name: ListScheduleDaysOfMembers :many
 SELECT * FROM schedule_days
 WHERE member_id = ANY(sqlc.arg(member_ids)::uuid[])
-    AND (date IS NULL OR date BETWEEN sqlc.arg(start_date)::date AND sqlc.arg(end_date)::date);
+    AND is_in_force(date, valid_from, valid_through, sqlc.arg(start_date)::date, sqlc.arg(end_date)::date);
 
 -- name: ListEntriesWithIssues :many
 -- A corrected entry's flags have been seen by the manager who decided on it, unless that was its own member.

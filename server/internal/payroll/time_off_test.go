@@ -101,11 +101,10 @@ func TestTimeOffEndsWhenTheMemberIsRemoved(t *testing.T) {
 func TestTimeOffCountsOverlappingShiftsOnce(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	days := []map[string]any{
+	f.putScheduleDays(f.staff, []map[string]any{
 		{"weekday": time.Monday, "start": "22:00", "end": "06:00"},
 		{"date": "2027-02-09", "start": "04:00", "end": "12:00"},
-	}
-	servertest.RequireStatus(t, f.manager.Put("/members/"+f.staff.ID.String()+"/schedule", map[string]any{"days": days}), http.StatusOK)
+	})
 
 	f.staff.CreateApprovedTimeOff("2027-02-08", "2027-02-09")
 

@@ -46,6 +46,15 @@ func listShifts(t *testing.T, member *servertest.Member, from, to string) []api.
 	return servertest.RequireJSON[api.ShiftList](t, member.Get("/shifts?from="+from+"&to="+to)).Items
 }
 
+func listShiftStarts(t *testing.T, server *servertest.Server, member *servertest.Member, from, to string) []string {
+	t.Helper()
+	var starts []string
+	for _, shift := range listShifts(t, member, from, to) {
+		starts = append(starts, shift.Start.In(server.Org.Location).Format("Mon 15:04"))
+	}
+	return starts
+}
+
 func TestReplaceScheduleReplacesAllEditableRows(t *testing.T) {
 	t.Parallel()
 	server := servertest.New(t)
@@ -58,6 +67,43 @@ func TestReplaceScheduleReplacesAllEditableRows(t *testing.T) {
 	saveSchedule(t, manager, staff, expectedDays...)
 
 	require.Equal(t, expectedDays, getDays(t, manager, staff))
+}
+
+func TestWeekdayRowsChangeFromToday(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	manager, staff := server.CreateManager(), server.CreateStaff()
+	saveSchedule(t, manager, staff, newWeekday(time.Sunday, "22:00", "06:00"), newWeekday(time.Monday, "22:00", "06:00"))
+
+	saveSchedule(t, manager, staff, newWeekday(time.Sunday, "08:00", "16:00"), newWeekday(time.Monday, "08:00", "16:00"))
+
+	require.Equal(t, []string{"Sun 22:00", "Mon 08:00"}, listShiftStarts(t, server, staff, "2027-01-31", "2027-02-01"))
+}
+
+func TestLastSaveOfADayAppliesToIt(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	manager, staff := server.CreateManager(), server.CreateStaff()
+
+	for _, start := range []string{"07:00", "08:00", "09:00"} {
+		saveSchedule(t, manager, staff, newWeekday(time.Monday, start, "16:00"))
+	}
+
+	require.Equal(t, []string{"Mon 09:00"}, listShiftStarts(t, server, staff, "2027-02-01", "2027-02-01"))
+}
+
+func TestSaveAfterATimeZoneChangeLeavesOnePatternPerDate(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	admin, staff := server.CreateAdmin(), server.CreateStaff()
+	staff.CreateScheduleDay(time.Monday, "07:00", "16:00", nil)
+	server.SetTime("2027-02-02 01:00")
+	saveSchedule(t, admin, staff, newWeekday(time.Monday, "08:00", "16:00"))
+	server.Exec(`UPDATE organizations SET timezone = 'America/Los_Angeles'`)
+
+	saveSchedule(t, admin, staff, newWeekday(time.Monday, "09:00", "16:00"))
+
+	require.Len(t, listShifts(t, staff, "2027-02-01", "2027-02-08"), 2)
 }
 
 func TestReplaceScheduleKeepsPastDatedRows(t *testing.T) {

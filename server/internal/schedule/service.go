@@ -28,7 +28,11 @@ func getSchedule(ctx context.Context, env *app.Environment, orgID, memberID uuid
 	if _, err := member.Get(ctx, env.Pool, orgID, memberID); err != nil {
 		return api.Schedule{}, err
 	}
-	rows, err := listEditableRows(ctx, env.Pool, orgID, memberID, env.Now())
+	today, err := getToday(ctx, env.Pool, orgID, env.Now())
+	if err != nil {
+		return api.Schedule{}, err
+	}
+	rows, err := listEditableRows(ctx, env.Pool, orgID, memberID, today)
 	return convertToAPI(rows), err
 }
 
@@ -42,17 +46,18 @@ func replaceSchedule(ctx context.Context, env *app.Environment, actor identity.A
 		if _, err := member.Lock(ctx, tx, actor.OrgID, memberID); err != nil {
 			return err
 		}
-		previousRows, err := listEditableRows(ctx, tx, actor.OrgID, memberID, now)
+		today, err := getToday(ctx, tx, actor.OrgID, now)
 		if err != nil {
 			return err
 		}
-		if err := preservePastTimeOff(ctx, tx, actor.OrgID, []uuid.UUID{memberID}, now); err != nil {
+		previousRows, err := listEditableRows(ctx, tx, actor.OrgID, memberID, today)
+		if err != nil {
 			return err
 		}
-		if err := replaceRows(ctx, tx, actor.OrgID, memberID, rows, now); err != nil {
+		if err := replaceRows(ctx, tx, actor.OrgID, memberID, rows, today); err != nil {
 			return err
 		}
-		currentRows, err := listEditableRows(ctx, tx, actor.OrgID, memberID, now)
+		currentRows, err := listEditableRows(ctx, tx, actor.OrgID, memberID, today)
 		if err != nil || reflect.DeepEqual(previousRows, currentRows) {
 			return err
 		}
@@ -74,68 +79,64 @@ func copySchedule(ctx context.Context, env *app.Environment, actor identity.Acto
 				targetIDs = append(targetIDs, target.ID)
 			}
 		}
-		rows, err := listEditableRows(ctx, tx, actor.OrgID, sourceID, now)
+		today, err := getToday(ctx, tx, actor.OrgID, now)
 		if err != nil {
 			return err
 		}
-		if err := preservePastTimeOff(ctx, tx, actor.OrgID, targetIDs, now); err != nil {
+		rows, err := listEditableRows(ctx, tx, actor.OrgID, sourceID, today)
+		if err != nil {
 			return err
 		}
-		if err := db.New(tx).DeleteWeeklyScheduleDays(ctx, targetIDs); err != nil {
-			return fmt.Errorf("delete weekday rows: %w", err)
-		}
 		weekdayRows := slices.DeleteFunc(rows, func(r row) bool { return r.Date != nil })
-		if err := insertRows(ctx, tx, actor.OrgID, targetIDs, weekdayRows); err != nil {
+		if err := storeRows(ctx, tx, actor.OrgID, targetIDs, weekdayRows, today); err != nil {
 			return err
 		}
 		return notifyChange(ctx, tx, env, actor, targetIDs, now)
 	})
 }
 
-// getFirstEditableDate returns yesterday, whose overnight shift may still be running.
-// Earlier dated rows are history: payroll reads them to value time off.
-func getFirstEditableDate(ctx context.Context, tx db.DBTX, orgID uuid.UUID, now time.Time) (calendar.Date, error) {
+func getToday(ctx context.Context, tx db.DBTX, orgID uuid.UUID, now time.Time) (calendar.Date, error) {
 	org, err := organization.Get(ctx, tx, orgID)
 	if err != nil {
 		return calendar.Date{}, err
 	}
-	return org.GetDate(now).AddDays(-1), nil
+	return org.GetDate(now), nil
 }
 
-func listEditableRows(ctx context.Context, tx db.DBTX, orgID, memberID uuid.UUID, now time.Time) ([]row, error) {
-	startDate, err := getFirstEditableDate(ctx, tx, orgID, now)
-	if err != nil {
-		return nil, err
-	}
+// getFirstEditableDate returns yesterday, whose overnight shift may still be running.
+// Earlier dated rows are history: payroll reads them to value time off.
+func getFirstEditableDate(today calendar.Date) calendar.Date { return today.AddDays(-1) }
+
+// listEditableRows returns the current weekday rows, and the dated rows from the first editable date.
+func listEditableRows(ctx context.Context, tx db.DBTX, orgID, memberID uuid.UUID, today calendar.Date) ([]row, error) {
 	days, err := db.New(tx).ListMemberScheduleDays(ctx, db.ListMemberScheduleDaysParams{
-		OrgID: orgID, MemberID: memberID, StartDate: startDate, EndDate: lastSupportedDate,
+		OrgID: orgID, MemberID: memberID, StartDate: getFirstEditableDate(today), EndDate: lastSupportedDate,
 	})
-	rows := make([]row, len(days))
-	for index, day := range days {
-		rows[index] = convertStoredDay(day)
+	rows := make([]row, 0, len(days))
+	for _, day := range days {
+		if day.ValidThrough == nil {
+			rows = append(rows, convertStoredDay(day))
+		}
 	}
 	return rows, err
 }
 
-func replaceRows(ctx context.Context, tx pgx.Tx, orgID, memberID uuid.UUID, rows []row, now time.Time) error {
-	startDate, err := getFirstEditableDate(ctx, tx, orgID, now)
-	if err != nil {
-		return err
-	}
-	params := db.DeleteReplacedScheduleDaysParams{MemberID: memberID, StartDate: startDate}
+func replaceRows(ctx context.Context, tx pgx.Tx, orgID, memberID uuid.UUID, rows []row, today calendar.Date) error {
+	params := db.DeleteReplacedDatedScheduleDaysParams{MemberID: memberID, StartDate: getFirstEditableDate(today)}
 	for _, r := range rows {
 		if r.Date != nil {
 			params.Dates = append(params.Dates, *r.Date)
 		}
 	}
-	if err := db.New(tx).DeleteReplacedScheduleDays(ctx, params); err != nil {
-		return fmt.Errorf("delete schedule of member %s: %w", memberID, err)
+	if err := db.New(tx).DeleteReplacedDatedScheduleDays(ctx, params); err != nil {
+		return fmt.Errorf("delete dated rows of member %s: %w", memberID, err)
 	}
-	return insertRows(ctx, tx, orgID, []uuid.UUID{memberID}, rows)
+	return storeRows(ctx, tx, orgID, []uuid.UUID{memberID}, rows, today)
 }
 
-// insertRows also assigns the members to the rows' sites, since a phone monitors only assigned sites.
-func insertRows(ctx context.Context, tx pgx.Tx, orgID uuid.UUID, memberIDs []uuid.UUID, rows []row) error {
+// storeRows inserts rows for each member. Their weekday rows replace the current ones from today on, so past dates keep their shifts.
+// It also assigns the members to the rows' sites, since a phone monitors only assigned sites.
+func storeRows(ctx context.Context, tx pgx.Tx, orgID uuid.UUID, memberIDs []uuid.UUID, rows []row, today calendar.Date) error {
 	var siteIDs []uuid.UUID
 	for _, r := range rows {
 		if r.SiteID != nil && !slices.Contains(siteIDs, *r.SiteID) {
@@ -149,7 +150,11 @@ func insertRows(ctx context.Context, tx pgx.Tx, orgID uuid.UUID, memberIDs []uui
 	if err != nil {
 		return fmt.Errorf("encode schedule rows: %w", err)
 	}
-	return db.New(tx).InsertScheduleDays(ctx, db.InsertScheduleDaysParams{OrgID: orgID, MemberIds: memberIDs, Days: encodedRows})
+	queries := db.New(tx)
+	if err := queries.EndWeeklyScheduleDays(ctx, db.EndWeeklyScheduleDaysParams{MemberIds: memberIDs, Today: today}); err != nil {
+		return fmt.Errorf("end weekday rows: %w", err)
+	}
+	return queries.InsertScheduleDays(ctx, db.InsertScheduleDaysParams{OrgID: orgID, MemberIds: memberIDs, Days: encodedRows, Today: today})
 }
 
 func notifyChange(ctx context.Context, tx pgx.Tx, env *app.Environment, actor identity.Actor, memberIDs []uuid.UUID, now time.Time) error {

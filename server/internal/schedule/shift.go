@@ -118,13 +118,19 @@ func indexTimeOffTypes(timeOff []db.TimeOffRequest, dates calendar.Range) map[me
 	return types
 }
 
-// listOccurrences returns those of dates that match the row's date or weekday.
+// listOccurrences returns those of dates that match the row's date, or its weekday while the row is valid.
 func listOccurrences(day db.ScheduleDay, dates calendar.Range) []calendar.Date {
 	if day.Date != nil {
 		if dates.Contains(*day.Date) {
 			return []calendar.Date{*day.Date}
 		}
 		return nil
+	}
+	if day.ValidFrom != nil && day.ValidFrom.After(dates.Start) {
+		dates.Start = *day.ValidFrom
+	}
+	if day.ValidThrough != nil && day.ValidThrough.Before(dates.End) {
+		dates.End = *day.ValidThrough
 	}
 	var occurrences []calendar.Date
 	firstDate := dates.Start.AddDays((*day.Weekday - int(dates.Start.Weekday()) + 7) % 7)

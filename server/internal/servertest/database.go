@@ -33,6 +33,17 @@ func (migrator) Migrate(ctx context.Context, _ *sql.DB, config pgtestdb.Config) 
 // CreateDatabase returns the URL of a migrated database on the DATABASE_URL server. It is dropped when the test passes.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
+	return cloneTemplate(t, migrator{})
+}
+
+// CreateEmptyDatabase is CreateDatabase without the migrations.
+func CreateEmptyDatabase(t testing.TB) string {
+	t.Helper()
+	return cloneTemplate(t, pgtestdb.NoopMigrator{})
+}
+
+func cloneTemplate(t testing.TB, templateMigrator pgtestdb.Migrator) string {
+	t.Helper()
 	acquireDatabaseSlot(t)
 	serverURL, err := devdb.ParseServerURL()
 	require.NoError(t, err)
@@ -46,5 +57,5 @@ func CreateDatabase(t testing.TB) string {
 		Database:                  strings.TrimPrefix(serverURL.Path, "/"),
 		Options:                   serverURL.RawQuery,
 		ForceTerminateConnections: true,
-	}, migrator{}).URL()
+	}, templateMigrator).URL()
 }

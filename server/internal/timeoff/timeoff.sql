@@ -42,7 +42,7 @@ WHERE id = @id;
 SELECT time_off_requests.id AS request_id, sqlc.embed(schedule_days)
 FROM time_off_requests
 JOIN schedule_days ON schedule_days.member_id = time_off_requests.member_id
-    AND (schedule_days.date IS NULL OR schedule_days.date BETWEEN time_off_requests.start_date AND time_off_requests.end_date)
+    AND is_in_force(schedule_days.date, schedule_days.valid_from, schedule_days.valid_through, time_off_requests.start_date, time_off_requests.end_date)
 WHERE time_off_requests.id = ANY(@ids::uuid[]);
 
 -- name: ListOverlappingTimeOff :many
