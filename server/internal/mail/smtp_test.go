@@ -2,6 +2,7 @@ package mail_test
 
 import (
 	"bytes"
+	"crypto/tls"
 	"io"
 	"mime"
 	"mime/multipart"
@@ -24,6 +25,7 @@ const (
 )
 
 type delivery struct {
+	isEncrypted bool
 	credentials string
 	recipients  []string
 	data        []byte
@@ -61,19 +63,40 @@ func (s *smtpSession) Data(reader io.Reader) (err error) {
 	return err
 }
 
-// startSMTPServer returns a sender for a new plaintext server on loopback. urlPrefix precedes the server's address in SMTP_URL.
-func startSMTPServer(t *testing.T, urlPrefix string) (*mail.SMTPSender, <-chan delivery) {
+func listenOnLoopback(t *testing.T) net.Listener {
 	t.Helper()
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
+	return listener
+}
+
+// serveSMTP serves listener until the test ends. It offers STARTTLS unless startTLSConfig is nil.
+func serveSMTP(t *testing.T, listener net.Listener, startTLSConfig *tls.Config) <-chan delivery {
+	t.Helper()
 	deliveries := make(chan delivery, 1)
-	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &smtpSession{deliveries: deliveries}, nil }))
-	server.AllowInsecureAuth = true
+	// STARTTLS begins a new session.
+	server := smtp.NewServer(smtp.BackendFunc(func(connection *smtp.Conn) (smtp.Session, error) {
+		_, isEncrypted := connection.TLSConnectionState()
+		return &smtpSession{delivery: delivery{isEncrypted: isEncrypted}, deliveries: deliveries}, nil
+	}))
+	server.AllowInsecureAuth, server.TLSConfig = true, startTLSConfig
 	go func() { _ = server.Serve(listener) }() // Serve returns when the cleanup closes the server.
 	t.Cleanup(func() { _ = server.Close() })
-	sender, err := mail.NewSMTPSender(urlPrefix+listener.Addr().String(), fromAddress)
+	return deliveries
+}
+
+func createSender(t *testing.T, smtpURL string) *mail.SMTPSender {
+	t.Helper()
+	sender, err := mail.NewSMTPSender(smtpURL, fromAddress)
 	require.NoError(t, err)
-	return sender, deliveries
+	return sender
+}
+
+// startSMTPServer returns a sender for a new plaintext server on loopback. urlPrefix precedes the server's address in SMTP_URL.
+func startSMTPServer(t *testing.T, urlPrefix string) (*mail.SMTPSender, <-chan delivery) {
+	t.Helper()
+	listener := listenOnLoopback(t)
+	return createSender(t, urlPrefix+listener.Addr().String()), serveSMTP(t, listener, nil)
 }
 
 func sendContent(t *testing.T, content mail.Content) *netmail.Message {
