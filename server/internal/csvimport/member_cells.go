@@ -26,14 +26,18 @@ type memberCells struct {
 	siteIDs                                            []uuid.UUID
 }
 
+func readEmail(row tableRow) string { return strings.ToLower(row.Cells[api.ImportColumnEmail]) }
+
+func readPayrollID(row tableRow) string { return collapseSpaces(row.Cells[api.ImportColumnPayrollID]) }
+
 // parseMemberCells returns the row's first fault, with as many fields as it could read.
 func parseMemberCells(row tableRow, sites siteIndex) (memberCells, *cellError) {
 	cells := memberCells{
-		email:       strings.ToLower(row.Cells[api.ImportColumnEmail]),
+		email:       readEmail(row),
 		displayName: collapseSpaces(row.Cells[api.ImportColumnName]),
 		firstName:   collapseSpaces(row.Cells[api.ImportColumnFirstName]),
 		lastName:    collapseSpaces(row.Cells[api.ImportColumnLastName]),
-		payrollID:   collapseSpaces(row.Cells[api.ImportColumnPayrollID]),
+		payrollID:   readPayrollID(row),
 	}
 	cells.completeNames()
 
@@ -76,9 +80,7 @@ func (c *memberCells) applyTo(planned *api.Member) changeSet {
 	setField(&changes, api.ImportColumnFirstName, &planned.FirstName, cmp.Or(c.firstName, planned.FirstName))
 	setField(&changes, api.ImportColumnLastName, &planned.LastName, cmp.Or(c.lastName, planned.LastName))
 	setField(&changes, api.ImportColumnRole, &planned.Role, cmp.Or(c.role, planned.Role))
-	if !isSamePayrollID(c.payrollID, planned.PayrollID) {
-		setField(&changes, api.ImportColumnPayrollID, &planned.PayrollID, c.payrollID)
-	}
+	setField(&changes, api.ImportColumnPayrollID, &planned.PayrollID, resolvePayrollID(c.payrollID, planned.PayrollID))
 	storedSiteCount := len(planned.SiteIds)
 	for _, siteID := range c.siteIDs {
 		if !slices.Contains(planned.SiteIds, siteID) {
@@ -91,7 +93,10 @@ func (c *memberCells) applyTo(planned *api.Member) changeSet {
 	return changes
 }
 
-// isSamePayrollID also accepts an empty cell, and the stored id after a spreadsheet has dropped its leading zeros.
-func isSamePayrollID(cell, storedID string) bool {
-	return cell == "" || cell == strings.TrimLeft(storedID, "0")
+// resolvePayrollID keeps storedID for an empty cell, and for one from which a spreadsheet has dropped its leading zeros.
+func resolvePayrollID(cell, storedID string) string {
+	if cell == "" || cell == strings.TrimLeft(storedID, "0") {
+		return storedID
+	}
+	return cell
 }

@@ -3,7 +3,6 @@ package csvimport
 import (
 	"cmp"
 	"context"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -26,7 +25,7 @@ type memberImporter struct {
 	language           api.Language
 	sites              siteIndex
 	membersByEmail     map[string]api.Member
-	storedPayrollIDs   map[string]bool
+	payrollIDsInUse    member.PayrollIDsInUse
 	emails, payrollIDs uniqueColumn
 
 	writes       []api.Member
@@ -50,11 +49,11 @@ func (*memberImporter) listColumns() []tableColumn {
 }
 
 func (i *memberImporter) loadRecords(ctx context.Context, tx pgx.Tx, rows []tableRow, isDryRun bool) error {
+	emails, payrollIDs := make([]string, len(rows)), make([]string, len(rows))
+	for index, row := range rows {
+		emails[index], payrollIDs[index] = readEmail(row), readPayrollID(row)
+	}
 	if !isDryRun {
-		emails := make([]string, len(rows))
-		for index, row := range rows {
-			emails[index] = strings.ToLower(row.Cells[api.ImportColumnEmail])
-		}
 		if err := member.LockByEmail(ctx, tx, i.actor.OrgID, emails); err != nil {
 			return err
 		}
@@ -63,14 +62,14 @@ func (i *memberImporter) loadRecords(ctx context.Context, tx pgx.Tx, rows []tabl
 	if err != nil {
 		return err
 	}
-	i.membersByEmail, i.storedPayrollIDs = map[string]api.Member{}, map[string]bool{}
+	if i.payrollIDsInUse, err = member.FindPayrollIDsInUse(ctx, tx, i.actor.OrgID, payrollIDs); err != nil {
+		return err
+	}
+	i.membersByEmail = map[string]api.Member{}
 	i.emails, i.payrollIDs = uniqueColumn{}, uniqueColumn{}
 	for _, stored := range members {
 		if stored.Email != nil {
 			i.membersByEmail[*stored.Email] = stored
-		}
-		if stored.Status != api.MemberStatusRemoved {
-			i.storedPayrollIDs[stored.PayrollID] = true
 		}
 		if stored.ID == i.actor.MemberID {
 			i.language = stored.Language
@@ -121,12 +120,13 @@ func (i *memberImporter) checkRole(stored api.Member, role api.Role) *cellError 
 	}
 }
 
-// checkPayrollID refuses an id that would pay two members as one.
-func (i *memberImporter) checkPayrollID(stored api.Member, payrollID string, rowNumber int) *cellError {
-	if payrollID == "" {
+// checkPayrollID refuses an id that another member holds, or that an earlier row has.
+func (i *memberImporter) checkPayrollID(stored api.Member, cell string, rowNumber int) *cellError {
+	if cell == "" {
 		return nil
 	}
-	if i.storedPayrollIDs[payrollID] && payrollID != stored.PayrollID {
+	payrollID := resolvePayrollID(cell, stored.PayrollID)
+	if i.payrollIDsInUse.IsTaken(stored.PayrollID, payrollID) {
 		return newCellError(api.ImportErrorCodePayrollIDTaken, api.ImportColumnPayrollID, payrollID, "must not be another member's")
 	}
 	return i.payrollIDs.addValue(api.ImportColumnPayrollID, payrollID, rowNumber)

@@ -96,6 +96,17 @@ func TestImportMembersKeepsLeadingZerosThatASpreadsheetDropped(t *testing.T) {
 	require.Equal(t, "007", findMember(t, server, "maya@example.com").PayrollID)
 }
 
+func TestImportMembersAcceptsADroppedZeroThatLeavesAnotherMembersPayrollID(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	manager := server.CreateManager()
+	importFile(t, manager, "/imports/members", memberHeader+"maya@example.com,Maya Chen,,007\nluis@example.com,Luis Romero,,7")
+
+	importFile(t, manager, "/imports/members", memberHeader+"maya@example.com,Maya Chen,,7\nluis@example.com,Luis Romero,,7")
+
+	require.Equal(t, "007", findMember(t, server, "maya@example.com").PayrollID)
+}
+
 func TestImportMembersJoinsSplitNames(t *testing.T) {
 	t.Parallel()
 	for _, header := range []string{"First Name,Last Name,Email", "Nombre,Apellido,Correo electrónico"} {

@@ -50,5 +50,6 @@ DELETE FROM member_sites WHERE site_id = @site_id AND member_id = ANY(@member_id
 -- name: LockOrganizationRoster :exec
 SELECT pg_advisory_xact_lock(hashtextextended('roster:' || sqlc.arg(org_id)::uuid::text, 0));
 
--- name: IsPayrollIDTaken :one
-SELECT EXISTS (SELECT FROM members WHERE org_id = @org_id AND payroll_id = @payroll_id AND status <> 'removed');
+-- name: ListPayrollIDsInUse :many
+SELECT payroll_id FROM members
+WHERE org_id = @org_id AND payroll_id = ANY(@payroll_ids::text[]) AND payroll_id <> '' AND status <> 'removed';

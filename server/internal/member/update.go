@@ -54,18 +54,18 @@ func Update(ctx context.Context, tx pgx.Tx, actor identity.Actor, memberID uuid.
 
 // lockForUpdate locks a member, and refuses a new payrollID that would pay two members as one. payrollID may be nil.
 func lockForUpdate(ctx context.Context, tx pgx.Tx, orgID, memberID uuid.UUID, payrollID *string) (db.Member, error) {
-	if payrollID == nil || *payrollID == "" {
+	if payrollID == nil {
 		return Lock(ctx, tx, orgID, memberID)
 	}
 	if err := LockRoster(ctx, tx, orgID); err != nil {
 		return db.Member{}, err
 	}
 	row, err := Lock(ctx, tx, orgID, memberID)
-	if err != nil || row.PayrollID == *payrollID {
+	if err != nil {
 		return row, err
 	}
-	isTaken, err := db.New(tx).IsPayrollIDTaken(ctx, db.IsPayrollIDTakenParams{OrgID: orgID, PayrollID: *payrollID})
-	if err == nil && isTaken {
+	inUse, err := FindPayrollIDsInUse(ctx, tx, orgID, []string{*payrollID})
+	if err == nil && inUse.IsTaken(row.PayrollID, *payrollID) {
 		err = problem.NewConflict("payroll_id_taken", "payrollId %q belongs to another member", *payrollID).WithField("payrollId")
 	}
 	return row, err

@@ -201,17 +201,36 @@ func TestPayrollIDCanBeAddedAfterTheClose(t *testing.T) {
 	require.Equal(t, "0007", f.exportRows(firstPeriod, "adp")[0]["File #"])
 }
 
+// reassignStaffPayrollID removes the staff member and gives their payroll id to the manager.
+func (f fixture) reassignStaffPayrollID() {
+	f.t.Helper()
+	servertest.RequireStatus(f.t, f.manager.Delete("/members/"+f.staff.ID.String()), http.StatusNoContent)
+	servertest.RequireStatus(f.t, f.manager.Patch("/members/"+f.manager.ID.String(), api.MemberUpdate{PayrollID: new("00042")}), http.StatusOK)
+}
+
+func TestExportRefusesThePayrollIDOfAMemberWhoReturnedAfterItsReassignment(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.reassignStaffPayrollID()
+	f.manager.InviteStaff(f.staff.Email)
+	f.SignIn(f.staff.Email)
+
+	f.manager.CreateDailyEntries(firstPeriod, 8)
+
+	servertest.RequireProblem(t, f.getExport(firstPeriod, "adp"), http.StatusConflict, "export_incomplete")
+}
+
 func TestExportCheckNamesBothMembersWhoShareAPayrollID(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	f.staff.CreateDailyEntries(firstPeriod, 8)
 
-	f.setWorker(f.manager, "Noor", "Aziz", "00042")
+	f.reassignStaffPayrollID()
 
 	codes := []api.PayrollMemberDefectCode{api.PayrollMemberDefectCodePayrollIDDuplicate}
 	expected := []api.PayrollMemberDefect{
 		{MemberID: f.staff.ID, DisplayName: "Maya Chen", Codes: codes},
-		{MemberID: f.manager.ID, DisplayName: "Noor Aziz", Codes: codes},
+		{MemberID: f.manager.ID, DisplayName: "Test Admin", Codes: codes},
 	}
 	require.Equal(t, expected, f.checkFirstPeriodExport("adp").Members)
 }
