@@ -175,6 +175,18 @@ func TestPendingTimeOffListsTheShiftsThatAppliedOnPastDates(t *testing.T) {
 	require.Equal(t, 8*60, getFirstPending[api.TimeOffRequest](t, manager).Impact.ScheduledMinutes)
 }
 
+func TestPendingTimeOffCountsOverlappingShiftsOnce(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	staff := server.CreateStaff()
+	staff.CreateScheduleDay(time.Monday, "22:00", "06:00", nil)
+	staff.CreateScheduleDay(time.Tuesday, "04:00", "12:00", nil)
+
+	staff.RequestTimeOff("2027-02-08", "2027-02-09")
+
+	require.Equal(t, 14*60, getFirstPending[api.TimeOffRequest](t, server.CreateManager()).Impact.ScheduledMinutes)
+}
+
 func TestPendingTimeOffListsOverlapOfSameSiteFirst(t *testing.T) {
 	t.Parallel()
 	server := servertest.New(t)

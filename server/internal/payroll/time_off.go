@@ -12,7 +12,6 @@ import (
 	"arrivo/internal/db"
 	"arrivo/internal/schedule"
 	"arrivo/internal/timesheet"
-	"arrivo/internal/worktime"
 )
 
 // timeOffSplit is a number of minutes by type of time off. In a difference between two splits, a type may be negative.
@@ -94,17 +93,12 @@ func dropShiftsAfterRemoval(ctx context.Context, queries *db.Queries, shifts []s
 	}), nil
 }
 
-// sumRemovedShifts expects shifts ordered by start. An overnight shift can overlap the next date's, and those minutes count once.
+// sumRemovedShifts expects shifts ordered by start.
 func sumRemovedShifts(shifts []schedule.Shift) map[uuid.UUID]timeOffSplit {
-	totals, latestEnds := map[uuid.UUID]timeOffSplit{}, map[uuid.UUID]time.Time{}
-	for _, shift := range shifts {
-		start := shift.Start
-		if latestEnd := latestEnds[shift.MemberID]; latestEnd.After(start) {
-			start = latestEnd
-		}
-		if shift.TimeOffType != "" && shift.End.After(start) {
-			removed := newTimeOffSplit(api.TimeOffType(shift.TimeOffType), worktime.CountMinutes(start, shift.End))
-			totals[shift.MemberID], latestEnds[shift.MemberID] = totals[shift.MemberID].add(removed), shift.End
+	totals := map[uuid.UUID]timeOffSplit{}
+	for shift, minutes := range schedule.IterateShiftMinutes(shifts) {
+		if shift.TimeOffType != "" {
+			totals[shift.MemberID] = totals[shift.MemberID].add(newTimeOffSplit(api.TimeOffType(shift.TimeOffType), minutes))
 		}
 	}
 	return totals

@@ -6,6 +6,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"iter"
 	"slices"
 	"time"
 
@@ -14,6 +15,7 @@ import (
 	"arrivo/internal/calendar"
 	"arrivo/internal/db"
 	"arrivo/internal/organization"
+	"arrivo/internal/worktime"
 )
 
 // Shift is one occurrence of a schedule row. Start and End are in UTC.
@@ -103,6 +105,30 @@ func ExpandShifts(days []db.ScheduleDay, timeOff []db.TimeOffRequest, dates cale
 		return cmp.Or(a.Start.Compare(b.Start), bytes.Compare(a.MemberID[:], b.MemberID[:]))
 	})
 	return shifts
+}
+
+// IterateShiftMinutes yields each of shifts, which must be ordered by start, with the minutes that it adds to its member's
+// scheduled time or time off. An overnight shift can overlap the next date's, and those minutes count once.
+func IterateShiftMinutes(shifts []Shift) iter.Seq2[Shift, int] {
+	type total struct {
+		memberID  uuid.UUID
+		isTimeOff bool
+	}
+	return func(yield func(Shift, int) bool) {
+		latestEnds := map[total]time.Time{}
+		for _, shift := range shifts {
+			key, start, minutes := total{shift.MemberID, shift.TimeOffType != ""}, shift.Start, 0
+			if latestEnds[key].After(start) {
+				start = latestEnds[key]
+			}
+			if shift.End.After(start) {
+				minutes, latestEnds[key] = worktime.CountMinutes(start, shift.End), shift.End
+			}
+			if !yield(shift, minutes) {
+				return
+			}
+		}
+	}
 }
 
 func indexTimeOffTypes(timeOff []db.TimeOffRequest, dates calendar.Range) map[memberDate]string {

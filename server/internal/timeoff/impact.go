@@ -12,7 +12,6 @@ import (
 	"arrivo/internal/db"
 	"arrivo/internal/organization"
 	"arrivo/internal/schedule"
-	"arrivo/internal/worktime"
 )
 
 const maxOverlappingRequests = 5
@@ -59,8 +58,8 @@ func AttachImpact(ctx context.Context, tx db.DBTX, orgID uuid.UUID, requests []a
 // summarizeShifts expects shifts ordered by start.
 func summarizeShifts(shifts []schedule.Shift) *api.TimeOffImpact {
 	impact := &api.TimeOffImpact{ShiftCount: len(shifts), ShiftDates: []calendar.Date{}, Overlapping: []api.OverlappingTimeOff{}}
-	for _, shift := range shifts {
-		impact.ScheduledMinutes += worktime.CountMinutes(shift.Start, shift.End)
+	for shift, minutes := range schedule.IterateShiftMinutes(shifts) {
+		impact.ScheduledMinutes += minutes
 		impact.ShiftDates = append(impact.ShiftDates, shift.WorkDate)
 	}
 	impact.ShiftDates = slices.Compact(impact.ShiftDates)

@@ -18,7 +18,6 @@ import (
 	"arrivo/internal/organization"
 	"arrivo/internal/overtime"
 	"arrivo/internal/schedule"
-	"arrivo/internal/worktime"
 )
 
 // timesheet reads one member's hours as they stand at now.
@@ -131,13 +130,12 @@ func (t timesheet) classifyDates(
 
 // addShifts sets the scheduled minutes and time off of the days in hours. Every shift's work date must be among them.
 func addShifts(hours *api.Hours, shifts []schedule.Shift) {
-	for _, shift := range shifts {
+	for shift, minutes := range schedule.IterateShiftMinutes(shifts) {
 		day := &hours.Days[shift.WorkDate.Sub(hours.StartDate)]
 		if shift.TimeOffType != "" {
 			day.TimeOffType = new(api.TimeOffType(shift.TimeOffType))
 			continue
 		}
-		minutes := worktime.CountMinutes(shift.Start, shift.End)
 		day.ScheduledMinutes += minutes
 		hours.ScheduledMinutes += minutes
 	}
