@@ -23,13 +23,13 @@ func TestScheduleOfVersion9KeepsItsShifts(t *testing.T) {
 		FROM members, (VALUES (1, NULL::date, 480, 960), (NULL, '2026-01-12', 600, 720), (NULL, '2026-01-19', NULL, NULL)) AS day;
 		INSERT INTO time_off_requests (id, org_id, member_id, start_date, end_date, type, state, created_at)
 		SELECT gen_random_uuid(), org_id, id, '2026-01-12', '2026-01-19', 'sick', 'approved', now() FROM members`)
-	var orgID uuid.UUID
-	require.NoError(t, pool.QueryRow(t.Context(), `SELECT id FROM organizations`).Scan(&orgID))
+	var orgID, memberID uuid.UUID
+	require.NoError(t, pool.QueryRow(t.Context(), `SELECT org_id, id FROM members`).Scan(&orgID, &memberID))
 	org, err := organization.Get(t.Context(), pool, orgID)
 	require.NoError(t, err)
 	dates := calendar.Range{Start: calendar.MustParseDate("2026-01-05"), End: calendar.MustParseDate("2026-01-26")}
 
-	shifts, err := schedule.ListOrganizationShifts(t.Context(), pool, org, dates)
+	shifts, err := schedule.ListMemberShifts(t.Context(), pool, org, memberID, dates)
 
 	require.NoError(t, err)
 	var actual []string

@@ -42,6 +42,25 @@ func TestNightShiftFromYesterdayIsLate(t *testing.T) {
 	require.Equal(t, api.AbsenceStatusLate, team.getStaffAbsence().Status)
 }
 
+func TestTimeOffOfYesterdayRemovesItsNightShift(t *testing.T) {
+	t.Parallel()
+	team := newTeam(t)
+	team.staff.CreateScheduleDay(time.Monday, "22:00", "06:00", nil)
+	team.staff.CreateApprovedTimeOff("2027-02-01", "2027-02-01")
+	team.SetTime("2027-02-02 00:30")
+
+	require.Equal(t, api.AbsenceStatusNotScheduled, team.getStaffAbsence().Status)
+}
+
+func TestMemberIsLateWhileAnotherIsClockedIn(t *testing.T) {
+	t.Parallel()
+	team := newTeam(t)
+	team.staff.CreateScheduleDay(time.Monday, "17:00", "23:00", nil)
+	team.CreateStaff().CreateOpenEntry("2027-02-01 17:00")
+
+	require.Equal(t, api.AbsenceStatusLate, team.getStaffAbsence().Status)
+}
+
 func TestSecondHalfOfASplitShiftIsLate(t *testing.T) {
 	t.Parallel()
 	team := newTeam(t)

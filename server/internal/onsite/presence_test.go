@@ -72,6 +72,29 @@ func TestOpenBreakIsReportedWithItsStart(t *testing.T) {
 	require.Equal(t, breakStart, actual.StatusStartedAt)
 }
 
+func TestEndedBreakReadsAsOnShift(t *testing.T) {
+	t.Parallel()
+	team := newTeam(t)
+	team.clockInAtDepot(team.staff, "2027-02-01 09:30")
+
+	team.Exec(`UPDATE time_entries SET breaks = $1`, []worktime.Break{team.NewUnpaidBreak("2027-02-01 12:00", "2027-02-01 12:30")})
+
+	require.Equal(t, api.PresenceStatusOnShift, team.getReport().Sites[0].Members[0].Status)
+}
+
+func TestPendingExitDuringABreakReadsAsOnBreak(t *testing.T) {
+	t.Parallel()
+	team := newTeam(t)
+	team.exitAt(team.clockInAtDepot(team.staff, "2027-02-01 09:30"), "2027-02-01 17:56")
+	breaks := []worktime.Break{team.NewUnpaidBreak("2027-02-01 12:00", "2027-02-01 12:30"), team.NewUnpaidBreak("2027-02-01 17:45", "2027-02-01 17:56")}
+	team.Exec(`UPDATE time_entries SET breaks = $1, is_closed_during_break = true`, breaks)
+
+	actual := team.getReport().Sites[0].Members[0]
+
+	require.Equal(t, api.PresenceStatusOnBreak, actual.Status)
+	require.Equal(t, breaks[1].Start, actual.StatusStartedAt)
+}
+
 func TestEntryWithoutSiteIsListedSeparately(t *testing.T) {
 	t.Parallel()
 	team := newTeam(t)

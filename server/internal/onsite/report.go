@@ -2,7 +2,6 @@ package onsite
 
 import (
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -10,26 +9,25 @@ import (
 	"arrivo/internal/db"
 	"arrivo/internal/schedule"
 	"arrivo/internal/site"
-	"arrivo/internal/timeentry"
 )
 
 func (s *organizationState) buildReport() api.OnSite {
 	report := api.OnSite{
 		Sites:              []api.SitePresence{},
 		MembersWithoutSite: []api.PresentMember{},
-		AbsentMembers:      []api.AbsentMember{},
+		AbsentMembers:      make([]api.AbsentMember, 0, len(s.members)-len(s.presences)),
 		UpdatedAt:          s.now,
 	}
 	membersBySiteID := map[uuid.UUID][]api.PresentMember{}
 	for _, member := range s.members {
-		entry, isPresent := s.findRunningEntry(member.ID)
+		present, isPresent := s.presences[member.ID]
 		switch {
 		case !isPresent:
 			report.AbsentMembers = append(report.AbsentMembers, s.describeAbsence(member))
-		case entry.SiteID == nil:
-			report.MembersWithoutSite = append(report.MembersWithoutSite, describePresence(member, entry))
+		case present.siteID == nil:
+			report.MembersWithoutSite = append(report.MembersWithoutSite, describePresence(member, present))
 		default:
-			membersBySiteID[*entry.SiteID] = append(membersBySiteID[*entry.SiteID], describePresence(member, entry))
+			membersBySiteID[*present.siteID] = append(membersBySiteID[*present.siteID], describePresence(member, present))
 		}
 	}
 	for _, row := range s.sites {
@@ -41,38 +39,14 @@ func (s *organizationState) buildReport() api.OnSite {
 	return report
 }
 
-// findRunningEntry returns the entry that reads as open, unless it is a missing clock-out.
-func (s *organizationState) findRunningEntry(memberID uuid.UUID) (db.TimeEntry, bool) {
-	latest, hasEntry := s.latestEntries[memberID]
-	if !hasEntry {
-		return db.TimeEntry{}, false
-	}
-	if timeentry.HasPendingExit(*latest, s.now) {
-		return timeentry.Reopen(*latest), true
-	}
-	// No entry follows the latest, so only its age can make it a missing clock-out.
-	return *latest, latest.State == timeentry.StateOpen && s.now.Sub(latest.StartAt) < timeentry.MaxDuration
-}
-
-func describePresence(member db.ListOnSiteMembersRow, entry db.TimeEntry) api.PresentMember {
-	present := api.PresentMember{
-		MemberID: member.ID, DisplayName: member.DisplayName, Status: api.PresenceStatusOnShift, StatusStartedAt: entry.StartAt,
-	}
-	for _, entryBreak := range entry.Breaks {
-		if entryBreak.End == nil {
-			present.Status, present.StatusStartedAt = api.PresenceStatusOnBreak, entryBreak.Start
-		}
-	}
-	return present
+func describePresence(member db.ListOnSiteMembersRow, present presence) api.PresentMember {
+	return api.PresentMember{MemberID: member.ID, DisplayName: member.DisplayName, Status: present.status, StatusStartedAt: present.statusStartedAt}
 }
 
 // describeAbsence applies the order that the contract gives for AbsenceStatus.
 func (s *organizationState) describeAbsence(member db.ListOnSiteMembersRow) api.AbsentMember {
 	absent := api.AbsentMember{MemberID: member.ID, DisplayName: member.DisplayName, Status: api.AbsenceStatusNotScheduled}
-	var lastClockOutAt time.Time
-	if latest := s.latestEntries[member.ID]; latest != nil && latest.EndAt != nil {
-		lastClockOutAt = *latest.EndAt
-	}
+	lastClockOutAt := s.lastClockOuts[member.ID]
 	// A shift counts as attended when the member was clocked in at some time after its start.
 	unattendedShifts := slices.DeleteFunc(slices.Clone(s.shifts[member.ID]), func(shift schedule.Shift) bool {
 		return lastClockOutAt.After(shift.Start)

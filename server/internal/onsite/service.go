@@ -3,6 +3,8 @@ package onsite
 import (
 	"context"
 	"fmt"
+	"maps"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -24,8 +26,9 @@ type organizationState struct {
 	members  []db.ListOnSiteMembersRow
 	sites    []db.Site
 
-	latestEntries map[uuid.UUID]*db.TimeEntry
-	// shifts start yesterday or today, are ordered by start, and exclude those that time off removes.
+	presences     map[uuid.UUID]presence
+	lastClockOuts map[uuid.UUID]time.Time
+	// shifts are those of absent members that start today or run into it, ordered by start, without those that time off removes.
 	shifts       map[uuid.UUID][]schedule.Shift
 	timeOffTypes map[uuid.UUID]string
 }
@@ -43,7 +46,7 @@ func readState(ctx context.Context, env *app.Environment, orgID uuid.UUID) (*org
 		if err := state.readAttendance(ctx, db.New(tx), orgID); err != nil {
 			return err
 		}
-		return state.readSchedules(ctx, tx, org)
+		return state.readSchedules(ctx, db.New(tx), org)
 	})
 	return state, err
 }
@@ -61,33 +64,46 @@ func (s *organizationState) readAttendance(ctx context.Context, queries *db.Quer
 	if err != nil {
 		return fmt.Errorf("list latest time entries: %w", err)
 	}
-	s.latestEntries = make(map[uuid.UUID]*db.TimeEntry, len(entries))
-	for index, entry := range entries {
-		s.latestEntries[entry.MemberID] = &entries[index]
+	s.presences, s.lastClockOuts = make(map[uuid.UUID]presence, len(entries)), make(map[uuid.UUID]time.Time, len(entries))
+	for _, entry := range entries {
+		found, isPresent, err := findPresence(entry, s.now)
+		switch {
+		case err != nil:
+			return err
+		case isPresent:
+			s.presences[entry.MemberID] = found
+		case entry.EndAt != nil:
+			s.lastClockOuts[entry.MemberID] = *entry.EndAt
+		}
 	}
 	return nil
 }
 
-func (s *organizationState) readSchedules(ctx context.Context, tx pgx.Tx, org organization.Organization) error {
-	shifts, err := schedule.ListOrganizationShifts(ctx, tx, org, calendar.Range{Start: s.today.AddDays(-1), End: s.today})
+func (s *organizationState) readSchedules(ctx context.Context, queries *db.Queries, org organization.Organization) error {
+	days, err := queries.ListScheduleDaysOfAbsentMembers(ctx, db.ListScheduleDaysOfAbsentMembersParams{
+		OrgID: org.ID, Today: s.today, PresentMemberIds: slices.Collect(maps.Keys(s.presences)),
+	})
 	if err != nil {
-		return err
+		return fmt.Errorf("list schedules: %w", err)
 	}
-	s.shifts = map[uuid.UUID][]schedule.Shift{}
-	for _, shift := range shifts {
+	dates := calendar.Range{Start: s.today.AddDays(-1), End: s.today}
+	timeOff, err := queries.ListOrganizationApprovedTimeOff(ctx, db.ListOrganizationApprovedTimeOffParams{
+		OrgID: org.ID, StartDate: dates.Start, EndDate: dates.End,
+	})
+	if err != nil {
+		return fmt.Errorf("list time off: %w", err)
+	}
+	s.shifts = make(map[uuid.UUID][]schedule.Shift, len(days))
+	for _, shift := range schedule.ExpandShifts(days, timeOff, dates, org.Location) {
 		if shift.TimeOffType == "" {
 			s.shifts[shift.MemberID] = append(s.shifts[shift.MemberID], shift)
 		}
 	}
-	timeOff, err := db.New(tx).ListOrganizationApprovedTimeOff(ctx, db.ListOrganizationApprovedTimeOffParams{
-		OrgID: org.ID, StartDate: s.today, EndDate: s.today,
-	})
-	if err != nil {
-		return fmt.Errorf("list today's time off: %w", err)
-	}
 	s.timeOffTypes = make(map[uuid.UUID]string, len(timeOff))
 	for _, request := range timeOff {
-		s.timeOffTypes[request.MemberID] = request.Type
+		if !request.EndDate.Before(s.today) {
+			s.timeOffTypes[request.MemberID] = request.Type
+		}
 	}
 	return nil
 }

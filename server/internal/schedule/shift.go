@@ -53,24 +53,6 @@ func ListMemberShifts(ctx context.Context, tx db.DBTX, org organization.Organiza
 	return ExpandShifts(days, timeOff, dates, org.Location), nil
 }
 
-// ListOrganizationShifts is ListMemberShifts for every member, whatever their status.
-func ListOrganizationShifts(ctx context.Context, tx db.DBTX, org organization.Organization, dates calendar.Range) ([]Shift, error) {
-	queries := db.New(tx)
-	days, err := queries.ListOrganizationScheduleDays(ctx, db.ListOrganizationScheduleDaysParams{
-		OrgID: org.ID, StartDate: dates.Start, EndDate: dates.End,
-	})
-	if err != nil {
-		return nil, fmt.Errorf("read schedules of organization %s: %w", org.ID, err)
-	}
-	timeOff, err := queries.ListOrganizationApprovedTimeOff(ctx, db.ListOrganizationApprovedTimeOffParams{
-		OrgID: org.ID, StartDate: dates.Start, EndDate: dates.End,
-	})
-	if err != nil {
-		return nil, fmt.Errorf("read time off of organization %s: %w", org.ID, err)
-	}
-	return ExpandShifts(days, timeOff, dates, org.Location), nil
-}
-
 // ExpandShifts returns the shifts that start on dates, ordered by start and then by member. days and timeOff may belong to
 // several members. A member's dated rows replace their weekday rows on that date. Only approved timeOff has an effect.
 func ExpandShifts(days []db.ScheduleDay, timeOff []db.TimeOffRequest, dates calendar.Range, location *time.Location) []Shift {
