@@ -6,54 +6,54 @@ import (
 	"errors"
 	"io"
 	"net/http"
-	"slices"
 	"strconv"
 	"strings"
-	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/go-json-experiment/json/jsontext"
 
 	"arrivo/internal/problem"
 )
 
 const (
-	maxJSONDepth = 16
-	// maxJSONProperties bounds the search for duplicates in one object.
-	maxJSONProperties    = 100
-	replacementCharacter = string(utf8.RuneError)
+	maxJSONDepth      = 16
+	maxJSONProperties = 100
 )
 
-// jsonChecker walks the tokens of one body.
-type jsonChecker struct {
-	body    []byte
-	decoder *json.Decoder
+// jsonParser reads the tokens of one body.
+type jsonParser struct {
+	decoder *jsontext.Decoder
 	// path holds the property names and array indexes that lead to the current value.
 	path []string
 }
 
-// checkJSONBody refuses what the schema validator cannot see. That validator matches property names exactly and keeps the
-// last duplicate, whereas encoding/json binds names without case and merges duplicates, so an unvalidated value could
-// reach a handler. Both also replace invalid Unicode silently and accept NUL, which PostgreSQL cannot store in text.
-func checkJSONBody(body []byte, schema *openapi3.SchemaRef) error {
-	checker := jsonChecker{body: body, decoder: json.NewDecoder(bytes.NewReader(body))}
-	checker.decoder.UseNumber()
-	if err := checker.checkValue(schema); err != nil {
-		return err
+// parseJSONBody returns body in the form that the schema validator takes, and refuses what that validator cannot see.
+// It matches property names exactly, whereas encoding/json binds names without case and merges duplicates, so an unvalidated
+// value could reach a handler. encoding/json also replaces invalid Unicode silently and accepts NUL, which PostgreSQL cannot store.
+func parseJSONBody(body []byte, schema *openapi3.SchemaRef) (any, error) {
+	// The parser checks both itself, so that each has its own problem code.
+	decoder := jsontext.NewDecoder(bytes.NewBuffer(body), jsontext.AllowDuplicateNames(true), jsontext.AllowInvalidUTF8(true))
+	value, err := (&jsonParser{decoder: decoder}).parseValue(schema)
+	if err != nil {
+		return nil, err
 	}
-	if _, err := checker.decoder.Token(); !errors.Is(err, io.EOF) {
-		return problem.New(http.StatusBadRequest, "malformed_json", "the request body must hold exactly one JSON value")
+	if _, err := decoder.ReadToken(); !errors.Is(err, io.EOF) {
+		return nil, problem.New(http.StatusBadRequest, "malformed_json", "the request body must hold exactly one JSON value")
 	}
-	return nil
+	return value, nil
 }
 
-// checkValue consumes one value. schema is nil for a value that the contract does not declare.
-func (c *jsonChecker) checkValue(schema *openapi3.SchemaRef) error {
-	if len(c.path) > maxJSONDepth {
-		return problem.New(http.StatusBadRequest, "body_too_deep", "the request body must nest at most %d levels", maxJSONDepth)
+// parseValue consumes one value. schema is nil for a value that the contract does not declare.
+func (p *jsonParser) parseValue(schema *openapi3.SchemaRef) (any, error) {
+	if len(p.path) > maxJSONDepth {
+		return nil, problem.New(http.StatusBadRequest, "body_too_deep", "the request body must nest at most %d levels", maxJSONDepth)
 	}
-	token, err := c.readToken()
+	if p.decoder.PeekKind() == jsontext.KindString {
+		return p.parseString()
+	}
+	token, err := p.decoder.ReadToken()
 	if err != nil {
-		return err
+		return nil, p.newSyntaxError(err)
 	}
 	var (
 		properties openapi3.Schemas
@@ -62,75 +62,93 @@ func (c *jsonChecker) checkValue(schema *openapi3.SchemaRef) error {
 	if schema != nil {
 		properties, items = schema.Value.Properties, schema.Value.Items
 	}
-	switch token {
-	case json.Delim('{'):
-		return c.checkObject(properties)
-	case json.Delim('['):
-		return c.checkArray(items)
+	switch token.Kind() {
+	case jsontext.KindBeginObject:
+		return p.parseObject(properties)
+	case jsontext.KindBeginArray:
+		return p.parseArray(items)
+	case jsontext.KindNumber:
+		return json.Number(token.String()), nil
+	case jsontext.KindTrue, jsontext.KindFalse:
+		return token.Bool(), nil
 	default:
-		return nil
+		return nil, nil // The decoder returns a syntax error for any other token than null in this position.
 	}
 }
 
-func (c *jsonChecker) checkObject(properties openapi3.Schemas) error {
-	var names []string
-	for c.decoder.More() {
-		token, err := c.readToken()
+func (p *jsonParser) parseObject(properties openapi3.Schemas) (map[string]any, error) {
+	object := map[string]any{}
+	for p.decoder.PeekKind() == jsontext.KindString {
+		name, err := p.parseString()
 		if err != nil {
-			return err
+			return nil, err
 		}
-		name, _ := token.(string) // The decoder returns a syntax error for any other token in this position.
-		if err := checkPropertyName(name, names, properties); err != nil {
-			return err
+		if err := checkPropertyName(name, object, properties); err != nil {
+			return nil, err
 		}
-		names = append(names, name)
-		if err := c.checkChild(name, properties[name]); err != nil {
-			return err
+		if object[name], err = p.parseChild(name, properties[name]); err != nil {
+			return nil, err
 		}
 	}
-	_, err := c.readToken()
-	return err
+	return object, p.readClosingDelimiter()
 }
 
-func (c *jsonChecker) checkArray(items *openapi3.SchemaRef) error {
-	for index := 0; c.decoder.More(); index++ {
-		if err := c.checkChild(strconv.Itoa(index), items); err != nil {
-			return err
+func (p *jsonParser) parseArray(items *openapi3.SchemaRef) ([]any, error) {
+	array := []any{}
+	for p.decoder.PeekKind() != jsontext.KindEndArray {
+		item, err := p.parseChild(strconv.Itoa(len(array)), items)
+		if err != nil {
+			return nil, err
 		}
+		array = append(array, item)
 	}
-	_, err := c.readToken()
-	return err
+	return array, p.readClosingDelimiter()
 }
 
-func (c *jsonChecker) checkChild(segment string, schema *openapi3.SchemaRef) error {
-	c.path = append(c.path, segment)
-	err := c.checkValue(schema)
-	c.path = c.path[:len(c.path)-1]
-	return err
+func (p *jsonParser) parseChild(segment string, schema *openapi3.SchemaRef) (any, error) {
+	p.path = append(p.path, segment)
+	value, err := p.parseValue(schema)
+	p.path = p.path[:len(p.path)-1]
+	return value, err
 }
 
-func (c *jsonChecker) readToken() (json.Token, error) {
-	startOffset := c.decoder.InputOffset()
-	token, err := c.decoder.Token()
+func (p *jsonParser) parseString() (string, error) {
+	quoted, err := p.decoder.ReadValue()
 	if err != nil {
-		return nil, problem.New(http.StatusBadRequest, "malformed_json", "the request body is not valid JSON after byte %d: %v", startOffset, err)
+		return "", p.newSyntaxError(err)
 	}
-	if text, isString := token.(string); isString && !isStorableText(text, c.body[startOffset:c.decoder.InputOffset()]) {
+	text, err := jsontext.AppendUnquote(nil, quoted)
+	if err != nil || bytes.ContainsRune(text, 0) {
 		failure := problem.New(http.StatusBadRequest, "invalid_character", "text must be UTF-8 without NUL or unpaired surrogates")
-		if len(c.path) > 0 {
-			failure = failure.WithField(strings.Join(c.path, "."))
+		if len(p.path) > 0 {
+			failure = failure.WithField(strings.Join(p.path, "."))
 		}
-		return nil, failure
+		return "", failure
 	}
-	return token, nil
+	return string(text), nil
+}
+
+func (p *jsonParser) readClosingDelimiter() error {
+	if _, err := p.decoder.ReadToken(); err != nil {
+		return p.newSyntaxError(err)
+	}
+	return nil
+}
+
+func (p *jsonParser) newSyntaxError(cause error) error {
+	// The outer error repeats the path, whose names can be as large as the body.
+	if syntaxError, ok := errors.AsType[*jsontext.SyntacticError](cause); ok {
+		cause = syntaxError.Err
+	}
+	return problem.New(http.StatusBadRequest, "malformed_json", "the request body is not valid JSON after byte %d: %v", p.decoder.InputOffset(), cause)
 }
 
 // checkPropertyName accepts an undeclared name, so that a newer app can talk to an older server.
-func checkPropertyName(name string, previousNames []string, properties openapi3.Schemas) error {
-	if len(previousNames) == maxJSONProperties {
+func checkPropertyName(name string, previous map[string]any, properties openapi3.Schemas) error {
+	if len(previous) == maxJSONProperties {
 		return problem.New(http.StatusBadRequest, "too_many_properties", "an object must have at most %d properties", maxJSONProperties)
 	}
-	if slices.Contains(previousNames, name) {
+	if _, isRepeated := previous[name]; isRepeated {
 		return problem.New(http.StatusBadRequest, "ambiguous_property", "property %.100q must occur once", name)
 	}
 	if properties[name] != nil {
@@ -142,14 +160,4 @@ func checkPropertyName(name string, previousNames []string, properties openapi3.
 		}
 	}
 	return nil
-}
-
-// isStorableText reports whether decoded has no NUL, and no more replacement characters than its JSON source spells out.
-func isStorableText(decoded string, source []byte) bool {
-	if strings.ContainsRune(decoded, 0) {
-		return false
-	}
-	replacementCount := strings.Count(decoded, replacementCharacter)
-	return replacementCount == 0 ||
-		replacementCount <= bytes.Count(source, []byte(replacementCharacter))+bytes.Count(bytes.ToLower(source), []byte(`\ufffd`))
 }

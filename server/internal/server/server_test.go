@@ -2,7 +2,9 @@ package server_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -62,4 +64,22 @@ func TestValidEscapesAndUndeclaredPropertiesAreAccepted(t *testing.T) {
 	response := servertest.New(t).CreateStaff().Send(http.MethodPatch, "/me", "application/json; charset=utf-8", []byte(body))
 
 	require.Equal(t, "😀 \uFFFD \\u0000", servertest.RequireJSON[api.Me](t, response).Member.DisplayName)
+}
+
+func TestBodyOfOperationWithoutOneIsNeverRead(t *testing.T) {
+	t.Parallel()
+	company := servertest.New(t)
+	body := strings.NewReader("undeclared")
+	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, company.URL+"/me", body)
+	require.NoError(t, err)
+	request.Header.Set("Authorization", "Bearer "+company.CreateStaff().Token)
+	// With this header, the client sends the body only when the server starts to read it.
+	request.Header.Set("Expect", "100-continue")
+
+	response, err := (&http.Transport{ExpectContinueTimeout: time.Minute}).RoundTrip(request)
+
+	require.NoError(t, err)
+	require.NoError(t, response.Body.Close())
+	require.Equal(t, http.StatusOK, response.StatusCode)
+	require.EqualValues(t, body.Size(), body.Len())
 }

@@ -8,6 +8,7 @@ import (
 	"mime"
 	"net/http"
 	"net/url"
+	"slices"
 	"strings"
 	"time"
 	"unicode/utf8"
@@ -30,6 +31,7 @@ const (
 
 // schemaValidationOptions check each format with the parser that later binds it, whose own error would not name the field.
 var schemaValidationOptions = []openapi3.SchemaValidationOption{
+	openapi3.VisitAsRequest(),
 	openapi3.WithStringFormatValidators(map[string]openapi3.StringFormatValidator{
 		"uuid": newFormatValidator(uuid.Parse, "expected a UUID"),
 		"date": newFormatValidator(calendar.ParseDate,
@@ -54,37 +56,36 @@ func parseInstant(text string) (instant time.Time, err error) {
 
 // validateRequest checks the parameters and body of r against the contract. An upload is left for its handler to stream.
 func validateRequest(w http.ResponseWriter, r *http.Request, route *routers.Route) error {
-	requestBody := route.Operation.RequestBody
-	isUpload := requestBody != nil && requestBody.Value.Content.Get("multipart/form-data") != nil
-	if isUpload {
-		r.Body = http.MaxBytesReader(w, r.Body, maxUploadBodyBytes)
-	} else if requestBody != nil {
-		if err := bufferJSONBody(w, r, requestBody.Value.Content.Get(jsonMediaType).Schema); err != nil {
-			return err
-		}
+	if err := validateParameters(r, route); err != nil {
+		return err
 	}
+	requestBody := route.Operation.RequestBody
+	switch {
+	case requestBody == nil:
+		return nil
+	case requestBody.Value.Content.Get("multipart/form-data") != nil:
+		r.Body = http.MaxBytesReader(w, r.Body, maxUploadBodyBytes)
+		return nil
+	default:
+		return validateJSONBody(w, r, requestBody.Value.Content.Get(jsonMediaType).Schema)
+	}
+}
+
+// validateParameters avoids openapi3filter.ValidateRequest, whose security step buffers any body without a limit.
+func validateParameters(r *http.Request, route *routers.Route) error {
 	if err := checkQuery(r.URL.RawQuery); err != nil {
 		return err
 	}
-	pathParams := map[string]string{}
-	for _, parameter := range route.Operation.Parameters {
-		if parameter.Value.In == openapi3.ParameterInPath {
-			pathParams[parameter.Value.Name] = r.PathValue(parameter.Value.Name)
+	for _, parameter := range slices.Concat(route.PathItem.Parameters, route.Operation.Parameters) {
+		input := &openapi3filter.RequestValidationInput{
+			Request:    r,
+			PathParams: map[string]string{parameter.Value.Name: r.PathValue(parameter.Value.Name)},
+			Route:      route,
+			Options:    &openapi3filter.Options{SkipSettingDefaults: true, SchemaValidationOptions: schemaValidationOptions},
 		}
-	}
-	err := openapi3filter.ValidateRequest(r.Context(), &openapi3filter.RequestValidationInput{
-		Request:    r,
-		PathParams: pathParams,
-		Route:      route,
-		Options: &openapi3filter.Options{
-			AuthenticationFunc:      openapi3filter.NoopAuthenticationFunc,
-			ExcludeRequestBody:      isUpload,
-			SkipSettingDefaults:     true,
-			SchemaValidationOptions: schemaValidationOptions,
-		},
-	})
-	if err != nil {
-		return convertValidationError(err)
+		if err := openapi3filter.ValidateParameter(r.Context(), input, parameter.Value); err != nil {
+			return convertValidationError(err)
+		}
 	}
 	return nil
 }
@@ -106,8 +107,8 @@ func checkQuery(rawQuery string) error {
 	return nil
 }
 
-// bufferJSONBody reads the body within its size limit, and applies checkJSONBody.
-func bufferJSONBody(w http.ResponseWriter, r *http.Request, schema *openapi3.SchemaRef) error {
+// validateJSONBody reads the body within its size limit, checks it against schema and leaves it for the handler to read.
+func validateJSONBody(w http.ResponseWriter, r *http.Request, schema *openapi3.SchemaRef) error {
 	if mediaType, _, _ := mime.ParseMediaType(r.Header.Get("Content-Type")); mediaType != jsonMediaType {
 		return problem.New(http.StatusUnsupportedMediaType, "unsupported_media_type", "Content-Type must be %s", jsonMediaType)
 	}
@@ -118,8 +119,12 @@ func bufferJSONBody(w http.ResponseWriter, r *http.Request, schema *openapi3.Sch
 	if err != nil {
 		return problem.New(http.StatusRequestTimeout, "body_incomplete", "the request body did not arrive in full")
 	}
-	if err := checkJSONBody(body, schema); err != nil {
+	value, err := parseJSONBody(body, schema)
+	if err != nil {
 		return err
+	}
+	if err := schema.Value.VisitJSON(value, schemaValidationOptions...); err != nil {
+		return convertValidationError(err)
 	}
 	r.Body = io.NopCloser(bytes.NewReader(body))
 	return nil
