@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"net"
 	"os"
+	"runtime"
 	"time"
 
 	"golang.org/x/sync/errgroup"
@@ -18,10 +19,15 @@ import (
 	"arrivo/internal/server"
 )
 
+// heapBallastBytes spaces out garbage collections. The live heap is a few megabytes, so the collector would otherwise run every
+// hundred requests. A higher GOGC would also multiply the peak of an export, whereas this adds a constant.
+const heapBallastBytes = 16 << 20
+
 func runServe(ctx context.Context, args []string) error {
 	if err := parseFlags(flag.NewFlagSet("serve", flag.ContinueOnError), args); err != nil {
 		return err
 	}
+	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
 	return withServer(ctx, func(replica *server.Server, settings config.Server) error {
 		logger := replica.GetEnvironment().Logger
 		group, ctx := errgroup.WithContext(ctx)
