@@ -12,6 +12,8 @@ sql:
         emit_empty_slices: true
         # Lets a use case queue several different queries in one pgx.Batch.
         emit_exported_queries: true
+        # Lets a query take many rows as one JSON parameter, through json_populate_recordset.
+        emit_json_tags: true
         overrides:
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }
           - { db_type: uuid, nullable: true, go_type: { import: github.com/google/uuid, type: UUID, pointer: true } }

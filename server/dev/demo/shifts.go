@@ -87,7 +87,7 @@ func (c *company) planBatch(e *employee, punches []api.Punch) {
 	}
 	sentAt := punches[len(punches)-1].At
 	c.addStep(sentAt, e.actor, func(ctx context.Context) error {
-		_, err := punch.Submit(ctx, c.env, e.actor, api.PunchBatch{DeviceID: "demo-phone", SentAt: sentAt, Punches: punches})
+		_, err := punch.NewService(c.env).Submit(ctx, e.actor, api.PunchBatch{DeviceID: "demo-phone", SentAt: sentAt, Punches: punches})
 		return err
 	})
 }

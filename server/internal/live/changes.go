@@ -32,27 +32,27 @@ func CollectChanges(ctx context.Context, work func(context.Context)) []Change {
 
 // RecordMemberChange notifies memberID and the organization's managers.
 func RecordMemberChange(ctx context.Context, orgID, memberID uuid.UUID, resources ...api.Resource) {
-	recordChange(ctx, Change{OrgID: orgID, MemberID: memberID, IsForManagers: true, Resources: resources})
+	RecordChanges(ctx, Change{OrgID: orgID, MemberID: memberID, IsForManagers: true, Resources: resources})
 }
 
 // RecordPrivateChange notifies memberID only.
 func RecordPrivateChange(ctx context.Context, orgID, memberID uuid.UUID, resources ...api.Resource) {
-	recordChange(ctx, Change{OrgID: orgID, MemberID: memberID, Resources: resources})
+	RecordChanges(ctx, Change{OrgID: orgID, MemberID: memberID, Resources: resources})
 }
 
 // RecordManagerChange notifies the organization's managers.
 func RecordManagerChange(ctx context.Context, orgID uuid.UUID, resources ...api.Resource) {
-	recordChange(ctx, Change{OrgID: orgID, IsForManagers: true, Resources: resources})
+	RecordChanges(ctx, Change{OrgID: orgID, IsForManagers: true, Resources: resources})
 }
 
 // RecordOrganizationChange notifies every member of the organization.
 func RecordOrganizationChange(ctx context.Context, orgID uuid.UUID, resources ...api.Resource) {
-	recordChange(ctx, Change{OrgID: orgID, IsForEveryone: true, Resources: resources})
+	RecordChanges(ctx, Change{OrgID: orgID, IsForEveryone: true, Resources: resources})
 }
 
-// recordChange does nothing outside CollectChanges, as in a command.
-func recordChange(ctx context.Context, change Change) {
-	if changes, ok := ctx.Value(changesKey{}).(*[]Change); ok {
-		*changes = append(*changes, change)
+// RecordChanges adds changes to those of the request or job. It does nothing outside CollectChanges, as in a command.
+func RecordChanges(ctx context.Context, changes ...Change) {
+	if collected, ok := ctx.Value(changesKey{}).(*[]Change); ok {
+		*collected = append(*collected, changes...)
 	}
 }

@@ -23,8 +23,7 @@ func TestRetriesAndBatchBoundariesNeverChangeEntries(t *testing.T) {
 		random := rand.New(rand.NewPCG(seed, 0))
 		punches := punch.DecodePunches(punch.GenerateBytes(random, 40), server.ParseTime("2027-01-25 08:00"), siteIDs)
 		server.Clock.Set(punches[len(punches)-1].At)
-		oneBatchDevice := &testDevice{t: t, server: server, Member: server.CreateStaff()}
-		splitDevice := &testDevice{t: t, server: server, Member: server.CreateStaff()}
+		oneBatchDevice, splitDevice := fixture.createColleague(), fixture.createColleague()
 
 		oneBatchDevice.sendPunches(punches...)
 		sendInRandomBatches(splitDevice, punches, random)

@@ -15,7 +15,6 @@ import (
 
 // snapshot is the stored state that the rules consult. decideBatch updates its entries and punches as it goes.
 type snapshot struct {
-	lastSyncAt          *time.Time
 	location            *time.Location
 	undoWindow          time.Duration
 	maxPaidBreakMinutes int
@@ -30,18 +29,12 @@ type snapshot struct {
 type decision struct {
 	results    []api.PunchResult
 	newPunches []*db.PunchEvent
-	// entryWrites has one item for each change. Written in order, no two closed entries overlap at any step.
-	entryWrites []entryWrite
+	// entryWrites has a copy of the entry after each change. Written in order, no two closed entries overlap at any step.
+	entryWrites []db.TimeEntry
 	// undoneEventIDs names the `in` punches whose stored coordinates must be erased.
 	undoneEventIDs []uuid.UUID
 	// changedWorkDates are the dates whose counted entries changed.
 	changedWorkDates []calendar.Date
-}
-
-// entryWrite is a copy of an entry just after a change.
-type entryWrite struct {
-	db.TimeEntry
-	isInsert bool
 }
 
 // outcome is the effect of one punch. entry is the one that it applied to or conflicted with, if any.
@@ -171,11 +164,11 @@ func (d *decider) markConflict(entry *db.TimeEntry, punch *db.PunchEvent, code s
 
 func (d *decider) recordInsert(entry *db.TimeEntry) {
 	d.entries = append(d.entries, entry)
-	d.entryWrites = append(d.entryWrites, entryWrite{TimeEntry: cloneEntry(*entry), isInsert: true})
+	d.recordUpdate(entry)
 }
 
 func (d *decider) recordUpdate(entry *db.TimeEntry) {
-	d.entryWrites = append(d.entryWrites, entryWrite{TimeEntry: cloneEntry(*entry)})
+	d.entryWrites = append(d.entryWrites, cloneEntry(*entry))
 }
 
 func cloneEntry(entry db.TimeEntry) db.TimeEntry {

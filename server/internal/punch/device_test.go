@@ -30,11 +30,20 @@ type testDevice struct {
 
 func newTestDevice(t *testing.T) *testDevice {
 	t.Helper()
-	server := servertest.New(t)
+	return createDevice(t, servertest.New(t))
+}
+
+func createDevice(t *testing.T, server *servertest.Server) *testDevice {
+	t.Helper()
 	staff := server.CreateStaff()
 	depot := server.CreateSite("Depot", staff)
 	staff.CreateScheduleDay(time.Monday, "08:00", "16:00", &depot.ID)
 	return &testDevice{Member: staff, t: t, server: server, depot: depot}
+}
+
+// createColleague returns the phone of another staff member of the same organization, who has no schedule.
+func (d *testDevice) createColleague() *testDevice {
+	return &testDevice{Member: d.server.CreateStaff(), t: d.t, server: d.server, depot: d.depot}
 }
 
 // parseTime reads a local time. One without a date lies on Monday 2027-02-01.

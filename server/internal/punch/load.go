@@ -1,99 +1,111 @@
 package punch
 
 import (
-	"bytes"
 	"context"
 	"fmt"
+	"maps"
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
-	"arrivo/internal/calendar"
 	"arrivo/internal/db"
 )
 
-// entryRow is a row of ListEntriesForPunches.
-type entryRow struct {
-	db.TimeEntry
-	SiteName            *string
-	PendingCorrectionID *uuid.UUID
-}
-
-// storedRows is all that a batch reads.
-type storedRows struct {
-	member          db.LockPunchingMemberRow
-	punches         []db.PunchEvent
-	entries         []entryRow
-	sites           []db.ListSitesOfPunchesRow
-	scheduleDays    []db.ScheduleDay
-	approvedTimeOff []db.TimeOffRequest
-}
-
-// loadRows locks the member and reads, for an ordinary punch in one round trip. Each statement takes its own snapshot,
-// so the reads see whatever the previous holder of the lock committed.
-func loadRows(ctx context.Context, tx pgx.Tx, request batch) (*storedRows, error) {
-	rows, bounds := &storedRows{}, newScope(request)
-	err := sendBatch(ctx, tx, rows.buildFirstReads(request, bounds))
+// loadRows locks the members and reads, for ordinary punches in one round trip. Each statement takes its own snapshot,
+// so the reads see whatever the previous holder of a lock committed.
+func loadRows(ctx context.Context, tx pgx.Tx, group groupRows) error {
+	err := sendBatch(ctx, tx, group.buildFirstReads())
 	if err == nil {
-		err = sendBatch(ctx, tx, rows.buildFollowUpReads(request, bounds))
+		err = sendBatch(ctx, tx, group.buildFollowUpReads())
 	}
 	if err != nil {
-		return nil, fmt.Errorf("read punch state of member %s: %w", request.memberID, err)
+		return fmt.Errorf("read punch state of %d members: %w", len(group), err)
 	}
-	slices.SortFunc(rows.entries, func(a, b entryRow) int { return bytes.Compare(a.ID[:], b.ID[:]) })
-	rows.entries = slices.CompactFunc(rows.entries, func(a, b entryRow) bool { return a.ID == b.ID })
-	return rows, nil
+	return nil
 }
 
-func (rows *storedRows) buildFirstReads(request batch, bounds scope) *pgx.Batch {
-	reads, dates := &pgx.Batch{}, bounds.getShiftDates()
-	reads.Queue(db.LockPunchingMember, request.memberID).Query(func(result pgx.Rows) (err error) {
-		rows.member, err = pgx.CollectOneRow(result, pgx.RowToStructByPos[db.LockPunchingMemberRow])
-		return err
-	})
-	queueRead(reads, &rows.punches, db.ListPunchesByEventID, bounds.eventIDs, request.memberID)
-	queueRead(reads, &rows.entries, db.ListEntriesForPunches, request.memberID, bounds.minAt, bounds.maxAt, bounds.undoCount)
-	if len(bounds.siteIDs) > 0 {
-		queueRead(reads, &rows.sites, db.ListSitesOfPunches, request.orgID, bounds.siteIDs)
-	}
-	if bounds.hasGeofenceIn {
-		queueRead(reads, &rows.approvedTimeOff, db.ListMemberApprovedTimeOff, request.memberID, dates.Start, dates.End)
-	}
-	if bounds.hasGeofenceOut {
-		queueRead(reads, &rows.scheduleDays, db.ListMemberScheduleDays, request.memberID, request.orgID, dates.Start, dates.End)
-	}
+func (group groupRows) buildFirstReads() *pgx.Batch {
+	reads := &pgx.Batch{}
+	queueRead(reads, func(row db.LockPunchingMembersRow) { group[row.ID].member = &row }, db.LockPunchingMembers, slices.Collect(maps.Keys(group)))
+	group.queuePunchRead(reads)
+	group.queueEntryRead(reads)
+	group.queueSiteRead(reads)
+	queueDateRangeRead(reads, group, func(rows *storedRows) bool { return rows.scope.hasGeofenceIn }, group.addTimeOff, db.ListApprovedTimeOffForPunches)
+	queueDateRangeRead(reads, group, func(rows *storedRows) bool { return rows.scope.hasGeofenceOut }, group.addScheduleDay, db.ListScheduleDaysForPunches)
 	return reads
 }
 
 // buildFollowUpReads returns the rare reads that depend on the first: the schedule for an `in` near time off, and the
 // entries of stored punches, which a late retry or a punch with an old target names.
-func (rows *storedRows) buildFollowUpReads(request batch, bounds scope) *pgx.Batch {
-	reads, dates := &pgx.Batch{}, bounds.getShiftDates()
-	if len(rows.approvedTimeOff) > 0 && !bounds.hasGeofenceOut {
-		queueRead(reads, &rows.scheduleDays, db.ListMemberScheduleDays, request.memberID, request.orgID, dates.Start, dates.End)
-	}
+func (group groupRows) buildFollowUpReads() *pgx.Batch {
+	reads := &pgx.Batch{}
+	needsSchedule := func(rows *storedRows) bool { return len(rows.approvedTimeOff) > 0 && !rows.scope.hasGeofenceOut }
+	queueDateRangeRead(reads, group, needsSchedule, group.addScheduleDay, db.ListScheduleDaysForPunches)
 	var missingEntryIDs []uuid.UUID
-	for _, punch := range rows.punches {
-		if punch.TimeEntryID != nil && rows.findEntry(*punch.TimeEntryID) == nil {
-			missingEntryIDs = append(missingEntryIDs, *punch.TimeEntryID)
+	for _, rows := range group {
+		for _, punch := range rows.punches {
+			if punch.TimeEntryID != nil && rows.findEntry(*punch.TimeEntryID) == nil {
+				missingEntryIDs = append(missingEntryIDs, *punch.TimeEntryID)
+			}
 		}
 	}
-	if len(missingEntryIDs) > 0 {
-		queueRead(reads, &rows.entries, db.ListEntriesByID, missingEntryIDs)
-	}
+	queueRead(reads, group.addEntry, db.ListEntriesByID, missingEntryIDs)
 	return reads
 }
 
-// findEntry returns nil when the entry was not read.
-func (rows *storedRows) findEntry(id uuid.UUID) *entryRow {
-	for index := range rows.entries {
-		if rows.entries[index].ID == id {
-			return &rows.entries[index]
+func (group groupRows) queuePunchRead(reads *pgx.Batch) {
+	var keys db.ListPunchesByEventIDParams
+	for memberID, rows := range group {
+		for _, eventID := range rows.scope.eventIDs {
+			keys.MemberIds, keys.DeviceEventIds = append(keys.MemberIds, memberID), append(keys.DeviceEventIds, eventID)
 		}
 	}
-	return nil
+	queueRead(reads, group.addPunch, db.ListPunchesByEventID, keys.MemberIds, keys.DeviceEventIds)
+}
+
+func (group groupRows) queueEntryRead(reads *pgx.Batch) {
+	var keys db.ListEntriesForPunchesParams
+	for memberID, rows := range group {
+		keys.MemberIds, keys.UndoCounts = append(keys.MemberIds, memberID), append(keys.UndoCounts, rows.scope.undoCount)
+		keys.MinInstants, keys.MaxInstants = append(keys.MinInstants, rows.scope.minAt), append(keys.MaxInstants, rows.scope.maxAt)
+	}
+	queueRead(reads, group.addEntry, db.ListEntriesForPunches, keys.MemberIds, keys.MinInstants, keys.MaxInstants, keys.UndoCounts)
+}
+
+func (group groupRows) queueSiteRead(reads *pgx.Batch) {
+	var siteIDs []uuid.UUID
+	for _, rows := range group {
+		siteIDs = append(siteIDs, rows.scope.siteIDs...)
+	}
+	queueRead(reads, group.addSite, db.ListSitesOfPunches, siteIDs)
+}
+
+// queueDateRangeRead reads the shift dates of the batches for which isNeeded is true.
+func queueDateRangeRead[Row any](reads *pgx.Batch, group groupRows, isNeeded func(*storedRows) bool, addRow func(Row), query string) {
+	var keys db.ListScheduleDaysForPunchesParams
+	for memberID, rows := range group {
+		if isNeeded(rows) {
+			dates := rows.scope.getShiftDates()
+			keys.MemberIds = append(keys.MemberIds, memberID)
+			keys.StartDates, keys.EndDates = append(keys.StartDates, dates.Start), append(keys.EndDates, dates.End)
+		}
+	}
+	queueRead(reads, addRow, query, keys.MemberIds, keys.StartDates, keys.EndDates)
+}
+
+// queueRead adds query to reads unless ids, its first parameter, is empty. Its columns must be the fields of Row, in order.
+func queueRead[Row any](reads *pgx.Batch, addRow func(Row), query string, ids []uuid.UUID, otherColumns ...any) {
+	if len(ids) == 0 {
+		return
+	}
+	reads.Queue(query, append([]any{ids}, otherColumns...)...).Query(func(result pgx.Rows) error {
+		rows, err := pgx.CollectRows(result, pgx.RowToStructByPos[Row])
+		for _, row := range rows {
+			addRow(row)
+		}
+		return err
+	})
 }
 
 // sendBatch makes no round trip when statements is empty.
@@ -102,39 +114,4 @@ func sendBatch(ctx context.Context, tx pgx.Tx, statements *pgx.Batch) error {
 		return nil
 	}
 	return tx.SendBatch(ctx, statements).Close()
-}
-
-// queueRead adds to reads a query that appends to destination. Its columns must be the fields of Row, in order.
-func queueRead[Row any](reads *pgx.Batch, destination *[]Row, query string, args ...any) {
-	reads.Queue(query, args...).Query(func(result pgx.Rows) (err error) {
-		*destination, err = pgx.AppendRows(*destination, result, pgx.RowToStructByPos[Row])
-		return err
-	})
-}
-
-func newSnapshot(rows *storedRows) (*snapshot, error) {
-	location, err := calendar.LoadLocation(rows.member.Timezone)
-	if err != nil {
-		return nil, err
-	}
-	state := &snapshot{
-		lastSyncAt:          rows.member.LastSyncAt,
-		location:            location,
-		undoWindow:          time.Duration(rows.member.UndoWindowMin) * time.Minute,
-		maxPaidBreakMinutes: rows.member.MaxPaidBreakMinutes,
-		sitesByID:           map[uuid.UUID]db.ListSitesOfPunchesRow{},
-		scheduleDays:        rows.scheduleDays,
-		approvedTimeOff:     rows.approvedTimeOff,
-		punchesByID:         map[uuid.UUID]*db.PunchEvent{},
-	}
-	for _, site := range rows.sites {
-		state.sitesByID[site.ID] = site
-	}
-	for _, punch := range rows.punches {
-		state.punchesByID[punch.DeviceEventID] = &punch
-	}
-	for _, row := range rows.entries {
-		state.entries = append(state.entries, &row.TimeEntry)
-	}
-	return state, nil
 }

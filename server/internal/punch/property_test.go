@@ -97,7 +97,7 @@ func checkInvariants(t *testing.T, data []byte) {
 	request, err := newBatch(identity.Actor{}, api.PunchBatch{SentAt: now, Punches: punches}, now)
 	require.NoError(t, err)
 	state, err := newSnapshot(&storedRows{
-		member: db.LockPunchingMemberRow{Timezone: "America/New_York", UndoWindowMin: 10, MaxPaidBreakMinutes: 5},
+		member: &db.LockPunchingMembersRow{Timezone: "America/New_York", UndoWindowMin: 10, MaxPaidBreakMinutes: 5},
 		sites:  []db.ListSitesOfPunchesRow{{ID: siteIDs[0]}, {ID: siteIDs[1]}},
 	})
 	require.NoError(t, err)
@@ -111,9 +111,9 @@ func checkInvariants(t *testing.T, data []byte) {
 	}
 	storedEntries := map[uuid.UUID]db.TimeEntry{}
 	for _, write := range decided.entryWrites {
-		storedEntries[write.ID] = write.TimeEntry
-		checkBoundaries(t, write.TimeEntry, punchMinutes)
-		checkNoOverlap(t, write.TimeEntry, storedEntries)
+		storedEntries[write.ID] = write
+		checkBoundaries(t, write, punchMinutes)
+		checkNoOverlap(t, write, storedEntries)
 	}
 	for _, entry := range state.entries {
 		require.Equal(t, *entry, storedEntries[entry.ID], "every change is written")

@@ -1,7 +1,7 @@
 // Package punch applies the punches that phones send to a member's time entries.
 //
-// A batch is one transaction in three steps: loadRows reads what the rules can consult, decideBatch applies the rules
-// without any I/O, and storeDecision writes the outcome. docs/contributors/punch-rules.md describes the rules.
+// A group of batches is one transaction in three steps: loadRows reads what the rules can consult, decideBatch applies the
+// rules without any I/O, and storeDecisions writes the outcome. docs/contributors/punch-rules.md describes the rules.
 package punch
 
 import (

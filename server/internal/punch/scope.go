@@ -12,6 +12,7 @@ import (
 
 // scope bounds what a batch reads, so that its cost does not depend on the member's history.
 type scope struct {
+	orgID uuid.UUID
 	// eventIDs names the punches and their targets.
 	eventIDs []uuid.UUID
 	siteIDs  []uuid.UUID
@@ -24,7 +25,7 @@ type scope struct {
 }
 
 func newScope(request batch) scope {
-	var s scope
+	s := scope{orgID: request.orgID}
 	var instants []time.Time
 	for _, punch := range request.punches {
 		s.eventIDs = append(s.eventIDs, punch.DeviceEventID)

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"slices"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"arrivo/internal/calendar"
@@ -13,34 +14,68 @@ import (
 	"arrivo/internal/timeentry"
 )
 
-// storeDecision writes decided and the time of the sync in one round trip, and sets WorkedMinutes on the entries that it writes.
-// mayAffectConfirmation is false when no confirmed period can hold one of the changed work dates.
-func storeDecision(ctx context.Context, tx pgx.Tx, request batch, state *snapshot, decided decision) (mayAffectConfirmation bool, err error) {
-	writes := &pgx.Batch{}
-	member.QueueSync(writes, request.memberID, state.lastSyncAt, request.now)
-	for _, punch := range decided.newPunches {
-		writes.Queue(db.InsertPunch,
-			punch.MemberID, punch.DeviceEventID, punch.DeviceID, punch.Kind, punch.At, punch.Trigger, punch.SiteID, punch.TargetEventID,
-			punch.Lat, punch.Lng, punch.AccuracyM, punch.IsMocked, punch.Status, punch.Code, punch.TimeEntryID, punch.ReceivedAt)
+// storeDecisions writes the decisions and the times of the syncs in one round trip, and sets WorkedMinutes on the entries that
+// it writes. confirmedMemberIDs are the members with a confirmed period that may hold one of their changed work dates.
+func storeDecisions(ctx context.Context, tx pgx.Tx, group []decidedBatch) (confirmedMemberIDs []uuid.UUID, err error) {
+	writes, workedMinutesByID := &pgx.Batch{}, map[uuid.UUID]int{}
+	for _, decided := range group {
+		member.QueueSync(writes, decided.memberID, decided.rows.member.LastSyncAt, decided.now)
 	}
-	for _, eventID := range decided.undoneEventIDs {
-		writes.Queue(db.EraseUndonePunchCoordinates, request.memberID, eventID)
+	queuePunchWrites(writes, group)
+	queueEntryWrites(writes, group, workedMinutesByID)
+	queueConfirmationRead(writes, group, &confirmedMemberIDs)
+	if err := sendBatch(ctx, tx, writes); err != nil {
+		return nil, fmt.Errorf("store punches of %d members: %w", len(group), err)
 	}
-	for _, write := range decided.entryWrites {
-		if write.isInsert {
-			timeentry.QueuePunchInsert(writes, write.TimeEntry)
-		} else {
-			timeentry.QueuePunchUpdate(writes, write.TimeEntry, &state.entries.findByID(&write.ID).WorkedMinutes)
+	for _, decided := range group {
+		for _, write := range decided.entryWrites {
+			decided.state.entries.findByID(&write.ID).WorkedMinutes = workedMinutesByID[write.ID]
 		}
 	}
-	if len(decided.changedWorkDates) > 0 {
-		firstDate := slices.MinFunc(decided.changedWorkDates, calendar.Date.Sub)
-		writes.Queue(db.HasConfirmationSince, request.memberID, firstDate).QueryRow(func(row pgx.Row) error {
-			return row.Scan(&mayAffectConfirmation)
+	return confirmedMemberIDs, nil
+}
+
+func queuePunchWrites(writes *pgx.Batch, group []decidedBatch) {
+	var punches []*db.PunchEvent
+	for _, decided := range group {
+		punches = append(punches, decided.newPunches...)
+		for _, eventID := range decided.undoneEventIDs {
+			writes.Queue(db.EraseUndonePunchCoordinates, decided.memberID, eventID)
+		}
+	}
+	if len(punches) > 0 {
+		writes.Queue(db.InsertPunches, punches)
+	}
+}
+
+// queueEntryWrites keeps the order of each member's writes: statement n holds write n of every member.
+func queueEntryWrites(writes *pgx.Batch, group []decidedBatch, workedMinutesByID map[uuid.UUID]int) {
+	for writeIndex := 0; ; writeIndex++ {
+		var entries []db.TimeEntry
+		for _, decided := range group {
+			if writeIndex < len(decided.entryWrites) {
+				entries = append(entries, decided.entryWrites[writeIndex])
+			}
+		}
+		if len(entries) == 0 {
+			return
+		}
+		timeentry.QueuePunchWrites(writes, entries, workedMinutesByID)
+	}
+}
+
+func queueConfirmationRead(statements *pgx.Batch, group []decidedBatch, confirmedMemberIDs *[]uuid.UUID) {
+	var keys db.ListMembersWithConfirmationSinceParams
+	for _, decided := range group {
+		if len(decided.changedWorkDates) > 0 {
+			keys.MemberIds = append(keys.MemberIds, decided.memberID)
+			keys.WorkDates = append(keys.WorkDates, slices.MinFunc(decided.changedWorkDates, calendar.Date.Sub))
+		}
+	}
+	if len(keys.MemberIds) > 0 {
+		statements.Queue(db.ListMembersWithConfirmationSince, keys.MemberIds, keys.WorkDates).Query(func(rows pgx.Rows) (err error) {
+			*confirmedMemberIDs, err = pgx.CollectRows(rows, pgx.RowTo[uuid.UUID])
+			return err
 		})
 	}
-	if err := sendBatch(ctx, tx, writes); err != nil {
-		return false, fmt.Errorf("store punches of member %s: %w", request.memberID, err)
-	}
-	return mayAffectConfirmation, nil
 }

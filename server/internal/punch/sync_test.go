@@ -207,7 +207,7 @@ func TestRemovalAfterSessionCheckRefusesBatch(t *testing.T) {
 	actor := identity.Actor{OrgID: device.server.Org.ID, MemberID: device.ID}
 	device.server.Exec(`UPDATE members SET status = 'removed'`)
 
-	_, err := punch.Submit(t.Context(), device.server.Env, actor, api.PunchBatch{Punches: []api.Punch{device.newIn(manual, "08:00")}})
+	_, err := punch.NewService(device.server.Env).Submit(t.Context(), actor, api.PunchBatch{Punches: []api.Punch{device.newIn(manual, "08:00")}})
 
 	require.ErrorContains(t, err, "unauthenticated")
 	assert.Zero(t, device.countStoredCoordinates())
@@ -225,7 +225,7 @@ func TestOrdinaryShiftInsertsNoJob(t *testing.T) {
 func TestLateShiftClearsConfirmationAndNotifies(t *testing.T) {
 	t.Parallel()
 	device := newTestDevice(t)
-	confirmPeriod(device, "2027-01-18", "2027-01-31")
+	confirmPreviousPeriod(device)
 
 	device.sendShift(manual, "2027-01-30 08:00", "2027-01-30 10:00")
 
@@ -233,10 +233,22 @@ func TestLateShiftClearsConfirmationAndNotifies(t *testing.T) {
 	assert.Equal(t, 1, device.server.QueryInt(`SELECT count(*) FROM notifications WHERE kind = 'reconfirm'`))
 }
 
+func TestClearedConfirmationReachesTheMembersSocket(t *testing.T) {
+	t.Parallel()
+	device := newTestDevice(t)
+	confirmPreviousPeriod(device)
+	device.server.StartLiveUpdates()
+	socket := device.server.Subscribe(device.Member)
+
+	device.sendShift(manual, "2027-01-30 08:00", "2027-01-30 10:00")
+
+	assert.Contains(t, socket.ReadResources(), api.ResourceNotifications)
+}
+
 func TestShiftInAnotherPeriodKeepsConfirmation(t *testing.T) {
 	t.Parallel()
 	device := newTestDevice(t)
-	confirmPeriod(device, "2027-01-18", "2027-01-31")
+	confirmPreviousPeriod(device)
 
 	device.sendShift(manual, "2027-01-17 08:00", "2027-01-17 10:00")
 	device.sendShift(manual, "08:00", "16:00")
@@ -248,15 +260,15 @@ func TestUndoOfCountedEntryClearsConfirmation(t *testing.T) {
 	t.Parallel()
 	device := newTestDevice(t)
 	in := device.sendShift(geofence, "2027-01-30 08:00", "2027-01-30 08:06")
-	confirmPeriod(device, "2027-01-18", "2027-01-31")
+	confirmPreviousPeriod(device)
 
 	device.sendPunches(device.newPunch(api.PunchKindUndo, "2027-01-30 08:08", in))
 
 	assert.Zero(t, device.server.QueryInt(`SELECT count(*) FROM period_confirmations`))
 }
 
-func confirmPeriod(device *testDevice, startDate, endDate string) {
+func confirmPreviousPeriod(device *testDevice) {
 	device.server.Exec(`INSERT INTO period_confirmations (id, org_id, member_id, period_start, period_end, total_minutes, confirmed_at)
-		VALUES ($1, $2, $3, $4::text::date, $5::text::date, 2400, $6)`,
-		uuid.New(), device.server.Org.ID, device.ID, startDate, endDate, device.server.Clock.Now())
+		VALUES ($1, $2, $3, '2027-01-18', '2027-01-31', 2400, $4)`,
+		uuid.New(), device.server.Org.ID, device.ID, device.server.Clock.Now())
 }

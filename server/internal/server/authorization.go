@@ -11,7 +11,6 @@ import (
 
 	"arrivo/internal/identity"
 	"arrivo/internal/problem"
-	"arrivo/internal/session"
 )
 
 // authorizeRequest requires a session unless the operation's security is empty, and then the role in its x-role.
@@ -19,7 +18,7 @@ func (s *Server) authorizeRequest(ctx context.Context, r *http.Request, operatio
 	if operation.Security != nil && len(*operation.Security) == 0 {
 		return identity.WithClientAddress(ctx, s.findClientAddress(r)), nil
 	}
-	actor, err := session.Authenticate(ctx, s.env, strings.TrimPrefix(r.Header.Get("Authorization"), "Bearer "))
+	actor, err := s.authenticator.Authenticate(ctx, strings.TrimPrefix(r.Header.Get("Authorization"), "Bearer "))
 	if err != nil {
 		return nil, err
 	}

@@ -88,7 +88,7 @@ func newFeatureHandlers(env *app.Environment) api.StrictServerInterface {
 		organizationHandler: organizationHandler{Env: env},
 		payrollHandler:      payrollHandler{Env: env},
 		privacyHandler:      privacyHandler{Env: env},
-		punchHandler:        punchHandler{Env: env},
+		punchHandler:        punchHandler{Service: punch.NewService(env)},
 		scheduleHandler:     scheduleHandler{Env: env},
 		shiftstateHandler:   shiftstateHandler{Env: env},
 		siteHandler:         siteHandler{Env: env},

@@ -7,18 +7,14 @@ import (
 
 	"github.com/riverqueue/river/rivertype"
 
-	"arrivo/internal/identity"
 	"arrivo/internal/live"
 	"arrivo/internal/problem"
-	"arrivo/internal/session"
 )
 
 func (s *Server) newLiveHub(allowedOrigins []string) *live.Hub {
 	return live.NewHub(live.HubConfig{
-		Database: s.env.Pool.Config().ConnConfig,
-		Authenticate: func(ctx context.Context, token string) (identity.Actor, error) {
-			return session.Authenticate(ctx, s.env, token)
-		},
+		Database:       s.env.Pool.Config().ConnConfig,
+		Authenticate:   s.authenticator.Authenticate,
 		AllowedOrigins: allowedOrigins,
 		Logger:         s.env.Logger,
 	})

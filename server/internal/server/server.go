@@ -18,6 +18,7 @@ import (
 	"arrivo/internal/mail"
 	"arrivo/internal/metrics"
 	"arrivo/internal/push"
+	"arrivo/internal/session"
 )
 
 // Dependencies is the outside world. Production passes real implementations; dev entries and tests pass stand-ins.
@@ -39,6 +40,7 @@ type Dependencies struct {
 // Server is one stateless replica.
 type Server struct {
 	env            *app.Environment
+	authenticator  *session.Authenticator
 	trustedProxies []netip.Prefix
 	publisher      *live.Publisher
 	hub            *live.Hub
@@ -67,6 +69,7 @@ func New(dependencies Dependencies) (*Server, error) {
 		publisher:      live.NewPublisher(dependencies.Pool, dependencies.Logger),
 		metrics:        metrics.NewRecorder(dependencies.Pool),
 	}
+	server.authenticator = session.NewAuthenticator(server.env)
 	server.hub = server.newLiveHub(dependencies.AllowedOrigins)
 	router, err := server.newRouter()
 	if err != nil {

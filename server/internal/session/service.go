@@ -6,7 +6,6 @@ package session
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -15,7 +14,6 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"arrivo/internal/api"
-	"arrivo/internal/app"
 	"arrivo/internal/db"
 	"arrivo/internal/identity"
 	"arrivo/internal/live"
@@ -25,8 +23,6 @@ import (
 const (
 	// Lifetime is how long a session lasts after its last renewal.
 	Lifetime = 90 * 24 * time.Hour
-	// renewalInterval limits renewals to one write per session and day.
-	renewalInterval = 24 * time.Hour
 	// maxSessionsPerMember bounds the device list. One more sign-in revokes the least recently renewed session.
 	maxSessionsPerMember = 20
 )
@@ -56,31 +52,6 @@ func Create(
 	}
 	claims := jwt.RegisteredClaims{ID: sessionID.String(), Subject: memberID.String(), IssuedAt: jwt.NewNumericDate(now)}
 	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(jwtSecret)
-}
-
-// Authenticate returns the active member that token belongs to, and renews the session.
-// A failed database read is never reported as a 401, because the app signs out on one.
-func Authenticate(ctx context.Context, env *app.Environment, token string) (identity.Actor, error) {
-	sessionID, err := parseToken(token, env.JWTSecret)
-	if err != nil {
-		return identity.Actor{}, problem.NewUnauthenticated("the bearer token is missing or invalid")
-	}
-	now, queries := env.Now(), db.New(env.Pool)
-	row, err := queries.GetSessionActor(ctx, db.GetSessionActorParams{ID: sessionID, Now: now})
-	if errors.Is(err, pgx.ErrNoRows) {
-		return identity.Actor{}, problem.NewUnauthenticated("the session has expired or was revoked")
-	}
-	if err != nil {
-		return identity.Actor{}, fmt.Errorf("read session: %w", err)
-	}
-	if now.Sub(row.RenewedAt) >= renewalInterval {
-		if err := queries.RenewSession(ctx, db.RenewSessionParams{ID: sessionID, Now: now, ExpiresAt: now.Add(Lifetime)}); err != nil {
-			return identity.Actor{}, fmt.Errorf("renew session: %w", err)
-		}
-	}
-	return identity.Actor{
-		SessionID: sessionID, MemberID: row.ID, OrgID: row.OrgID, IsManager: row.Role == "manager", IsAdmin: row.IsAdmin,
-	}, nil
 }
 
 // List returns the actor's unexpired sessions: the current one, then the most recently renewed.
@@ -120,13 +91,4 @@ func DeleteExpired(ctx context.Context, tx db.DBTX, now time.Time) error {
 // RevokeAll ends every session of memberID.
 func RevokeAll(ctx context.Context, tx pgx.Tx, memberID uuid.UUID) error {
 	return db.New(tx).DeleteMemberSessions(ctx, memberID)
-}
-
-func parseToken(token string, jwtSecret []byte) (uuid.UUID, error) {
-	var claims jwt.RegisteredClaims
-	getKey := func(*jwt.Token) (any, error) { return jwtSecret, nil }
-	if _, err := jwt.ParseWithClaims(token, &claims, getKey, jwt.WithValidMethods([]string{"HS256"})); err != nil {
-		return uuid.Nil, err
-	}
-	return uuid.Parse(claims.ID)
 }

@@ -2,11 +2,16 @@
 INSERT INTO sessions (id, member_id, device_id, device_name, created_at, renewed_at, expires_at)
 VALUES (@id, @member_id, @device_id, @device_name, @now, @now, @expires_at);
 
--- name: GetSessionActor :one
-SELECT members.id, members.org_id, members.role, members.is_admin, sessions.renewed_at
-FROM sessions
-JOIN members ON members.id = sessions.member_id
-WHERE sessions.id = @id AND sessions.expires_at > @now AND members.status = 'active';
+-- name: ListSessionActors :many
+-- The subquery hides the length of ids from the planner, which would otherwise plan this again on every call.
+SELECT (requested.position - 1)::integer AS request_index, actor.*
+FROM unnest((SELECT @ids::uuid[])) WITH ORDINALITY AS requested (id, position), LATERAL (
+    SELECT sessions.member_id, members.org_id, members.role, members.is_admin, sessions.renewed_at, sessions.expires_at
+    FROM sessions
+    JOIN members ON members.id = sessions.member_id
+    WHERE sessions.id = requested.id AND members.status = 'active'
+    LIMIT 1
+) AS actor;
 
 -- name: RenewSession :exec
 UPDATE sessions SET renewed_at = @now, expires_at = @expires_at WHERE id = @id;

@@ -1,24 +1,27 @@
 package timeentry
 
 import (
+	"fmt"
+
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"arrivo/internal/db"
 )
 
-// QueuePunchInsert adds to batch the insert of an open entry without breaks, as an `in` punch creates it.
-func QueuePunchInsert(batch *pgx.Batch, entry db.TimeEntry) {
-	batch.Queue(db.InsertPunchedEntry,
-		entry.ID, entry.OrgID, entry.MemberID, entry.SiteID, entry.DeviceEventID, entry.StartAt, entry.WorkDate, entry.Source, entry.Flags,
-		entry.ClockInLat, entry.ClockInLng, entry.ClockInAccuracyM)
-}
-
-// QueuePunchUpdate adds to batch the update of all that a punch can change in entry. Voiding erases the coordinates.
-// When the batch runs, workedMinutes receives the value that the database computed.
-func QueuePunchUpdate(batch *pgx.Batch, entry db.TimeEntry, workedMinutes *int) {
-	batch.Queue(db.UpdatePunchedEntry,
-		entry.ID, entry.State, entry.EndAt, entry.ClosingEventID, entry.IsClosedDuringBreak, entry.ProvisionalUntil,
-		entry.Breaks, entry.UnpaidBreakMinutes, entry.Flags,
-		entry.ConflictReason, entry.ConflictStartAt, entry.ConflictEndAt, entry.Version,
-	).QueryRow(func(row pgx.Row) error { return row.Scan(workedMinutes) })
+// QueuePunchWrites adds to batch one statement that inserts each of entries, or updates all that a punch can change in it.
+// entries must belong to different members, because their order is undefined. Voiding erases the coordinates.
+// When the batch runs, workedMinutesByID receives the values that the database computed.
+func QueuePunchWrites(batch *pgx.Batch, entries []db.TimeEntry, workedMinutesByID map[uuid.UUID]int) {
+	batch.Queue(db.UpsertPunchedEntries, entries).Query(func(rows pgx.Rows) error {
+		var row db.UpsertPunchedEntriesRow
+		result, err := pgx.ForEachRow(rows, []any{&row.ID, &row.WorkedMinutes}, func() error {
+			workedMinutesByID[row.ID] = row.WorkedMinutes
+			return nil
+		})
+		if err == nil && result.RowsAffected() != int64(len(entries)) {
+			return fmt.Errorf("an entry id is taken: expected to write %d entries, wrote %d", len(entries), result.RowsAffected())
+		}
+		return err
+	})
 }

@@ -16,19 +16,26 @@ WHERE time_entries.member_id = @member_id AND time_entries.org_id = @org_id
     AND time_entries.start_at >= @min_start_at AND time_entries.start_at <= @max_start_at
 ORDER BY time_entries.start_at, time_entries.end_at, time_entries.id;
 
--- name: InsertPunchedEntry :exec
+-- name: UpsertPunchedEntries :many
+-- An update sets only what a punch can change. It never writes coordinates back, because they may have expired since the read.
 INSERT INTO time_entries (
-    id, org_id, member_id, site_id, device_event_id, start_at, work_date, source, flags,
-    clock_in_lat, clock_in_lng, clock_in_accuracy_m, state
-) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, 'open');
-
--- name: UpdatePunchedEntry :one
-UPDATE time_entries
-SET state = $2, end_at = $3, closing_event_id = $4, is_closed_during_break = $5, provisional_until = $6,
-    breaks = $7, unpaid_break_minutes = $8, flags = $9,
-    conflict_reason = $10, conflict_start_at = $11, conflict_end_at = $12, version = $13,
-    clock_in_lat = CASE WHEN $2 <> 'voided' THEN clock_in_lat END,
-    clock_in_lng = CASE WHEN $2 <> 'voided' THEN clock_in_lng END,
-    clock_in_accuracy_m = CASE WHEN $2 <> 'voided' THEN clock_in_accuracy_m END
-WHERE id = $1
-RETURNING worked_minutes;
+    id, org_id, member_id, site_id, device_event_id, start_at, work_date, source, clock_in_lat, clock_in_lng, clock_in_accuracy_m,
+    state, end_at, closing_event_id, is_closed_during_break, provisional_until, breaks, unpaid_break_minutes, flags,
+    conflict_reason, conflict_start_at, conflict_end_at, version
+)
+SELECT id, org_id, member_id, site_id, device_event_id, start_at, work_date, source, clock_in_lat, clock_in_lng, clock_in_accuracy_m,
+    state, end_at, closing_event_id, is_closed_during_break, provisional_until, breaks, unpaid_break_minutes, flags,
+    conflict_reason, conflict_start_at, conflict_end_at, version
+FROM json_populate_recordset(NULL::time_entries, @entries::json)
+ON CONFLICT (id) DO UPDATE
+SET state = excluded.state, end_at = excluded.end_at, closing_event_id = excluded.closing_event_id,
+    is_closed_during_break = excluded.is_closed_during_break, provisional_until = excluded.provisional_until,
+    breaks = excluded.breaks, unpaid_break_minutes = excluded.unpaid_break_minutes, flags = excluded.flags,
+    conflict_reason = excluded.conflict_reason, conflict_start_at = excluded.conflict_start_at,
+    conflict_end_at = excluded.conflict_end_at, version = excluded.version,
+    clock_in_lat = CASE WHEN excluded.state <> 'voided' THEN time_entries.clock_in_lat END,
+    clock_in_lng = CASE WHEN excluded.state <> 'voided' THEN time_entries.clock_in_lng END,
+    clock_in_accuracy_m = CASE WHEN excluded.state <> 'voided' THEN time_entries.clock_in_accuracy_m END
+-- A manager chooses the id of an added entry, so a new entry's id may be taken.
+WHERE time_entries.member_id = excluded.member_id AND time_entries.device_event_id IS NOT DISTINCT FROM excluded.device_event_id
+RETURNING id, worked_minutes;
