@@ -15,6 +15,13 @@ import (
 	"arrivo/migrations"
 )
 
+// insertMember stores an organization with one active member.
+const insertMember = `
+	INSERT INTO organizations (id, name, timezone, pay_period_calendar, week_start_day, created_at)
+	VALUES (gen_random_uuid(), 'Test Company', 'UTC', '[{"kind": "weekly", "anchor": "2027-02-01"}]', 1, now());
+	INSERT INTO members (id, org_id, display_name, role, status, created_at)
+	SELECT gen_random_uuid(), id, 'Test Staff', 'staff', 'active', now() FROM organizations;`
+
 // upgradeFrom runs statements on the schema of version, applies the remaining migrations and returns the database.
 func upgradeFrom(t *testing.T, version uint, statements string) *pgxpool.Pool {
 	t.Helper()

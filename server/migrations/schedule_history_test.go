@@ -13,11 +13,7 @@ import (
 
 func TestScheduleOfVersion9KeepsItsShifts(t *testing.T) {
 	t.Parallel()
-	pool := upgradeFrom(t, 9, `
-		INSERT INTO organizations (id, name, timezone, pay_period_calendar, week_start_day, created_at)
-		VALUES (gen_random_uuid(), 'Test Company', 'UTC', '[{"kind": "weekly", "anchor": "2027-02-01"}]', 1, now());
-		INSERT INTO members (id, org_id, display_name, role, status, created_at)
-		SELECT gen_random_uuid(), id, 'Test Staff', 'staff', 'active', now() FROM organizations;
+	pool := upgradeFrom(t, 9, insertMember+`
 		INSERT INTO schedule_days (id, org_id, member_id, weekday, date, start_minute, end_minute)
 		SELECT gen_random_uuid(), org_id, id, day.*
 		FROM members, (VALUES (1, NULL::date, 480, 960), (NULL, '2026-01-12', 600, 720), (NULL, '2026-01-19', NULL, NULL)) AS day;

@@ -187,6 +187,21 @@ func TestPendingTimeOffCountsOverlappingShiftsOnce(t *testing.T) {
 	require.Equal(t, 14*60, getFirstPending[api.TimeOffRequest](t, server.CreateManager()).Impact.ScheduledMinutes)
 }
 
+func TestPendingTimeOffCountsNoShiftInAMembershipGap(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	manager, staff := server.CreateManager(), server.CreateStaff()
+	staff.CreateScheduleDay(time.Monday, "08:00", "16:00", nil)
+	staff.CreateScheduleDay(time.Tuesday, "08:00", "12:00", nil)
+	staff.RequestTimeOff("2027-02-08", "2027-02-09")
+	manager.RemoveMember(staff)
+	server.SetTime("2027-02-09 17:00")
+
+	manager.InviteStaff(staff.Email)
+
+	require.Equal(t, 4*60, getFirstPending[api.TimeOffRequest](t, manager).Impact.ScheduledMinutes)
+}
+
 func TestPendingTimeOffListsOverlapOfSameSiteFirst(t *testing.T) {
 	t.Parallel()
 	server := servertest.New(t)

@@ -52,7 +52,7 @@ func (r accessRule) listCallers() []caller {
 
 func createRemovedAdmin(f *fixture) *servertest.Client {
 	removed := f.CreateAdmin()
-	servertest.RequireStatus(f.t, f.admin.Delete("/members/"+removed.ID.String()), http.StatusNoContent)
+	f.admin.RemoveMember(removed)
 	return removed.Client
 }
 

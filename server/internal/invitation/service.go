@@ -48,7 +48,7 @@ func Invite(ctx context.Context, tx pgx.Tx, env *app.Environment, input Input, n
 	}
 	row, err = member.MarkInvited(ctx, tx, row, member.InvitedProfile{
 		Role: input.Role, IsAdmin: input.IsAdmin, DisplayName: input.DisplayName, Language: input.Language,
-	})
+	}, now)
 	if err != nil {
 		return api.Invitation{}, err
 	}

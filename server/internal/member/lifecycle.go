@@ -20,6 +20,9 @@ import (
 
 const maxDefaultNameLength = 100
 
+// shiftResources are computed from shifts, so they change when a membership gap starts or ends.
+var shiftResources = []api.Resource{api.ResourceSchedule, api.ResourceHours, api.ResourceRequests, api.ResourcePayroll}
+
 // InvitedProfile is what an invitation sets on its member. An empty DisplayName or Language keeps the stored value.
 type InvitedProfile struct {
 	Role        api.Role
@@ -40,12 +43,21 @@ func LockOrCreate(ctx context.Context, tx pgx.Tx, orgID uuid.UUID, email string,
 	})
 }
 
-// MarkInvited applies profile to a locked member who is invited or removed. A removed member keeps their id, sites and hours.
-func MarkInvited(ctx context.Context, tx pgx.Tx, row db.Member, profile InvitedProfile) (db.Member, error) {
+// MarkInvited applies profile to a locked member who is invited or removed. A removed member keeps their id, sites and hours,
+// and their membership gap ends at now.
+func MarkInvited(ctx context.Context, tx pgx.Tx, row db.Member, profile InvitedProfile, now time.Time) (db.Member, error) {
 	if row.Status == string(api.MemberStatusActive) {
 		return db.Member{}, problem.NewConflict("already_member", "email belongs to the active member %s", row.ID).WithField("email")
 	}
-	return db.New(tx).MarkMemberInvited(ctx, db.MarkMemberInvitedParams{
+	queries := db.New(tx)
+	if row.Status == string(api.MemberStatusRemoved) && row.RemovedAt != nil {
+		gap := db.InsertMembershipGapParams{ID: uuid.New(), MemberID: row.ID, RemovedAt: *row.RemovedAt, ReturnedAt: now}
+		if err := queries.InsertMembershipGap(ctx, gap); err != nil {
+			return db.Member{}, fmt.Errorf("insert membership gap of member %s: %w", row.ID, err)
+		}
+		live.RecordManagerChange(ctx, row.OrgID, shiftResources...)
+	}
+	return queries.MarkMemberInvited(ctx, db.MarkMemberInvitedParams{
 		ID:          row.ID,
 		Role:        string(profile.Role),
 		IsAdmin:     profile.Role == api.RoleManager && (profile.IsAdmin || row.IsAdmin),
@@ -91,6 +103,7 @@ func revokeAccess(ctx context.Context, tx pgx.Tx, row db.Member, now time.Time) 
 		return fmt.Errorf("remove member %s: %w", row.ID, err)
 	}
 	live.RecordMemberChange(ctx, row.OrgID, row.ID, api.ResourceMe, api.ResourceMembers, api.ResourceOnsite)
+	live.RecordManagerChange(ctx, row.OrgID, shiftResources...)
 	return session.RevokeAll(ctx, tx, row.ID)
 }
 

@@ -11,6 +11,9 @@ SET status = 'invited', role = @role, is_admin = @is_admin, display_name = @disp
 WHERE id = @id
 RETURNING *;
 
+-- name: InsertMembershipGap :exec
+INSERT INTO membership_gaps (id, member_id, removed_at, returned_at) VALUES (@id, @member_id, @removed_at, @returned_at);
+
 -- name: ActivateMember :exec
 UPDATE members SET status = 'active', auth_user_id = @auth_user_id, language = coalesce(sqlc.narg(language), language) WHERE id = @id;
 

@@ -192,7 +192,7 @@ func TestPayrollIDOfARemovedMemberIsFree(t *testing.T) {
 	server := servertest.New(t)
 	manager, removed := server.CreateManager(), server.CreateStaff()
 	server.Exec(`UPDATE members SET payroll_id = '7' WHERE id = $1`, removed.ID)
-	servertest.RequireStatus(t, manager.Delete("/members/"+removed.ID.String()), http.StatusNoContent)
+	manager.RemoveMember(removed)
 
 	servertest.RequireStatus(t, patchMember(manager, manager, api.MemberUpdate{PayrollID: new("7")}), http.StatusOK)
 }

@@ -204,7 +204,7 @@ func TestPayrollIDCanBeAddedAfterTheClose(t *testing.T) {
 // reassignStaffPayrollID removes the staff member and gives their payroll id to the manager.
 func (f fixture) reassignStaffPayrollID() {
 	f.t.Helper()
-	servertest.RequireStatus(f.t, f.manager.Delete("/members/"+f.staff.ID.String()), http.StatusNoContent)
+	f.manager.RemoveMember(f.staff)
 	servertest.RequireStatus(f.t, f.manager.Patch("/members/"+f.manager.ID.String(), api.MemberUpdate{PayrollID: new("00042")}), http.StatusOK)
 }
 

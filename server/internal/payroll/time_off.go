@@ -3,8 +3,6 @@ package payroll
 import (
 	"context"
 	"fmt"
-	"slices"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -73,24 +71,12 @@ func computeTimeOff(ctx context.Context, tx db.DBTX, period timesheet.Period) (m
 	if err != nil {
 		return nil, fmt.Errorf("list schedules of members with time off: %w", err)
 	}
-	shifts, err := dropShiftsAfterRemoval(ctx, queries, schedule.ExpandShifts(days, requests, period.Range, period.Policy.Location), memberIDs)
-	return sumRemovedShifts(shifts), err
-}
-
-// dropShiftsAfterRemoval keeps a removed member's schedule from yielding time off after they have left.
-func dropShiftsAfterRemoval(ctx context.Context, queries *db.Queries, shifts []schedule.Shift, memberIDs []uuid.UUID) ([]schedule.Shift, error) {
-	removals, err := queries.ListMemberRemovalTimes(ctx, memberIDs)
+	gaps, err := schedule.LoadMembershipGaps(ctx, tx, memberIDs)
 	if err != nil {
-		return nil, fmt.Errorf("list removal times: %w", err)
+		return nil, err
 	}
-	removalTimes := make(map[uuid.UUID]time.Time, len(removals))
-	for _, removal := range removals {
-		removalTimes[removal.ID] = removal.RemovedAt
-	}
-	return slices.DeleteFunc(shifts, func(shift schedule.Shift) bool {
-		removedAt, isRemoved := removalTimes[shift.MemberID]
-		return isRemoved && shift.Start.After(removedAt)
-	}), nil
+	shifts := schedule.ExpandShifts(days, requests, period.Range, period.Policy.Location)
+	return sumRemovedShifts(gaps.DropShifts(shifts, period.Policy.Location)), nil
 }
 
 // sumRemovedShifts expects shifts ordered by start.

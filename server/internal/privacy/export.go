@@ -3,6 +3,7 @@ package privacy
 import (
 	"context"
 	"fmt"
+	"slices"
 	"strings"
 	"time"
 
@@ -18,7 +19,7 @@ import (
 	"arrivo/internal/timeentry"
 )
 
-// section fills one field of the export. Its query takes the member's id as $1.
+// section adds rows to one field of the export. Its query takes the member's id as $1.
 type section struct {
 	rows  *api.ExportedRows
 	query string
@@ -29,6 +30,7 @@ func listSections(export *api.DataExport) []section {
 	return []section{
 		{&export.Sites, `SELECT sites.* FROM sites JOIN member_sites ON site_id = sites.id WHERE member_id = $1 ORDER BY name`},
 		{&export.Schedule, `SELECT * FROM schedule_days WHERE member_id = $1 ORDER BY weekday, date, start_minute`},
+		{&export.Schedule, `SELECT * FROM membership_gaps WHERE member_id = $1 ORDER BY removed_at`},
 		{&export.Invitations, `SELECT * FROM invitations WHERE member_id = $1 ORDER BY created_at`},
 		{&export.EntryRevisions, `SELECT * FROM entry_revisions WHERE member_id = $1 ORDER BY sequence_number`},
 		{&export.Punches, `SELECT * FROM punch_events WHERE member_id = $1 ORDER BY at`},
@@ -68,9 +70,12 @@ func exportData(ctx context.Context, env *app.Environment, actor identity.Actor)
 			return err
 		}
 		for _, section := range listSections(&export) {
-			if *section.rows, err = readRows(ctx, tx, section.query, actor.MemberID); err != nil {
+			rows, err := readRows(ctx, tx, section.query, actor.MemberID)
+			if err != nil {
 				return err
 			}
+			// The empty literal makes a field without rows encode as [], not null.
+			*section.rows = append(api.ExportedRows{}, slices.Concat(*section.rows, rows)...)
 		}
 		return nil
 	})

@@ -21,6 +21,7 @@ var exportFieldsByTable = map[string]string{
 	"invitations":          "invitations",
 	"member_sites":         "sites",
 	"members":              "profile",
+	"membership_gaps":      "schedule",
 	"notifications":        "notifications",
 	"payroll_adjustments":  "payrollAdjustments",
 	"payroll_entries":      "payrollEntries",
@@ -76,6 +77,21 @@ func TestExportHoldsProfileEntriesPunchesAndRequests(t *testing.T) {
 	require.Equal(t, site.Lat, *export.Entries[0].ClockInLat)
 	require.Subset(t, export.Punches[0], map[string]any{"deviceId": deviceID, "lat": site.Lat, "at": "2027-02-01T23:00:00+00:00"})
 	require.Subset(t, export.TimeOff[0], map[string]any{"startDate": "2027-02-08", "endDate": "2027-02-12"})
+}
+
+func TestExportHoldsMembershipGaps(t *testing.T) {
+	t.Parallel()
+	s := servertest.New(t)
+	manager, staff := s.CreateManager(), s.CreateStaff()
+	s.SetTime("2027-02-02 09:00")
+	manager.RemoveMember(staff)
+	s.SetTime("2027-02-04 09:00")
+	manager.InviteStaff(staff.Email)
+
+	export := servertest.RequireJSON[api.DataExport](t, s.SignIn(staff.Email).Get("/me/export"))
+
+	require.Len(t, export.Schedule, 1)
+	require.Subset(t, export.Schedule[0], map[string]any{"removedAt": "2027-02-02T14:00:00+00:00", "returnedAt": "2027-02-04T14:00:00+00:00"})
 }
 
 func TestExportOfManagerHoldsNoOtherMembersRecords(t *testing.T) {

@@ -35,7 +35,8 @@ type memberDate struct {
 	date     calendar.Date
 }
 
-// ListMemberShifts returns a member's shifts that start on dates, ordered by start. It includes those that time off removes.
+// ListMemberShifts returns a member's shifts that start on dates, ordered by start. It includes those that time off removes,
+// and excludes those in a membership gap.
 func ListMemberShifts(ctx context.Context, tx db.DBTX, org organization.Organization, memberID uuid.UUID, dates calendar.Range) ([]Shift, error) {
 	queries := db.New(tx)
 	days, err := queries.ListMemberScheduleDays(ctx, db.ListMemberScheduleDaysParams{
@@ -50,7 +51,11 @@ func ListMemberShifts(ctx context.Context, tx db.DBTX, org organization.Organiza
 	if err != nil {
 		return nil, fmt.Errorf("read time off of member %s: %w", memberID, err)
 	}
-	return ExpandShifts(days, timeOff, dates, org.Location), nil
+	gaps, err := LoadMembershipGaps(ctx, tx, []uuid.UUID{memberID})
+	if err != nil {
+		return nil, err
+	}
+	return gaps.DropShifts(ExpandShifts(days, timeOff, dates, org.Location), org.Location), nil
 }
 
 // ExpandShifts returns the shifts that start on dates, ordered by start and then by member. days and timeOff may belong to

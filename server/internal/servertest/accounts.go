@@ -17,6 +17,12 @@ func (m *Member) InviteStaff(email string) api.Invitation {
 	return RequireJSON[api.Invitation](m.server.t, m.Post("/invitations", api.InvitationInput{Email: email, Role: api.RoleStaff}))
 }
 
+// RemoveMember removes target from the organization.
+func (m *Member) RemoveMember(target *Member) {
+	m.server.t.Helper()
+	RequireStatus(m.server.t, m.Delete("/members/"+target.ID.String()), http.StatusNoContent)
+}
+
 // PostCodeRequest requests a sign-in code for email.
 func (s *Server) PostCodeRequest(email string) Response {
 	return s.NewClient("").Post("/auth/code/request", api.SignInCodeRequest{Email: email})

@@ -22,9 +22,13 @@ func AttachImpact(ctx context.Context, tx db.DBTX, orgID uuid.UUID, requests []a
 	if err != nil {
 		return err
 	}
-	ids := make([]uuid.UUID, len(requests))
+	ids, memberIDs := make([]uuid.UUID, len(requests)), make([]uuid.UUID, len(requests))
 	for index, timeOff := range requests {
-		ids[index] = timeOff.ID
+		ids[index], memberIDs[index] = timeOff.ID, timeOff.MemberID
+	}
+	gaps, err := schedule.LoadMembershipGaps(ctx, tx, memberIDs)
+	if err != nil {
+		return err
 	}
 	scheduleRows, err := db.New(tx).ListScheduleDaysOfTimeOff(ctx, ids)
 	if err != nil {
@@ -37,7 +41,8 @@ func AttachImpact(ctx context.Context, tx db.DBTX, orgID uuid.UUID, requests []a
 	impactsByRequestID := map[uuid.UUID]*api.TimeOffImpact{}
 	for index, timeOff := range requests {
 		dates := calendar.Range{Start: timeOff.StartDate, End: timeOff.EndDate}
-		impact := summarizeShifts(schedule.ExpandShifts(daysByRequestID[timeOff.ID], nil, dates, org.Location))
+		shifts := schedule.ExpandShifts(daysByRequestID[timeOff.ID], nil, dates, org.Location)
+		impact := summarizeShifts(gaps.DropShifts(shifts, org.Location))
 		requests[index].Impact, impactsByRequestID[timeOff.ID] = impact, impact
 	}
 

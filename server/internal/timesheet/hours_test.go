@@ -128,6 +128,21 @@ func TestHoursCountOverlappingShiftsOnce(t *testing.T) {
 	require.Equal(t, 14*60, staff.GetHours(week, "2027-02-01").ScheduledMinutes)
 }
 
+func TestHoursHaveNoScheduledMinutesInAMembershipGap(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	manager, staff := server.CreateManager(), server.CreateStaff()
+	staff.CreateScheduleDay(time.Tuesday, "08:00", "16:00", nil)
+	staff.CreateScheduleDay(time.Wednesday, "08:00", "12:00", nil)
+	server.SetTime("2027-02-01 17:00")
+	manager.RemoveMember(staff)
+	server.SetTime("2027-02-03 17:00")
+
+	manager.InviteStaff(staff.Email)
+
+	require.Equal(t, 4*60, server.SignIn(staff.Email).GetHours(week, "2027-02-01").ScheduledMinutes)
+}
+
 func TestOnlyAManagerOfTheOrganizationReadsAnotherMembersHours(t *testing.T) {
 	t.Parallel()
 	server := servertest.New(t)
