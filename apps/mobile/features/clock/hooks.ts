@@ -9,11 +9,11 @@ import { createRequiredContext } from '@/lib/createRequiredContext';
 import type { ClockService } from './clockService';
 import { listUnsentPunches } from './decisions/session';
 import {
-  overlayQueuedPunches,
   selectFailedPunches,
   selectMonitoring,
   selectOffers,
   selectPositionLog,
+  selectRecentEntries,
   selectShift,
   selectUndoablePunches,
   type FailedPunch,
@@ -23,7 +23,7 @@ import {
   type ShiftView,
   type UndoablePunch,
 } from './selectors';
-import type { ClockPreferences, ClockState, PunchOwner, QueuedPunch } from './state/clockState';
+import type { ArchivedEntry, ClockPreferences, ClockState, PunchOwner, QueuedPunch } from './state/clockState';
 import type { ClockMirror, LoadStatus, PermissionStatus } from './state/clockStore';
 import { listActiveSites } from './state/shiftQueries';
 
@@ -49,6 +49,14 @@ export function useClockLoadStatus(): LoadStatus {
 
 export function useShift(now: number): ShiftView {
   return useSelection(selectShift, now);
+}
+
+export function useRecentEntries(now: number): TimeEntry[] {
+  return useSelection(selectRecentEntries, now);
+}
+
+export function useArchivedEntries(): ArchivedEntry[] {
+  return useMirror(({ state }) => state.archivedEntries);
 }
 
 /** Returns the active sites that are assigned to the member. */
@@ -119,17 +127,4 @@ export function useUnsentPunches(): { punches: QueuedPunch[]; owner?: PunchOwner
 /** Returns the route that a notification response asked for, until `clearPendingRoute`. */
 export function usePendingRoute(): string | undefined {
   return useMirror(({ state }) => state.pendingRoute);
-}
-
-/** Overlays the queued punches on the member's own entries. `from` and `to` are inclusive work dates. */
-export function useProjectedEntries(
-  serverEntries: TimeEntry[] | undefined,
-  { from, to }: { from: string; to: string },
-  now: number,
-): TimeEntry[] {
-  const state = useClockState();
-  return useMemo(
-    () => overlayQueuedPunches(state, serverEntries ?? [], { from, to }, now),
-    [state, serverEntries, from, to, now],
-  );
 }

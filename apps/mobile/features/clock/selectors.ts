@@ -8,7 +8,7 @@ import { getArrivalOfferId } from './decisions/arrival';
 import { advanceTime } from './decisions/reduceClock';
 import { isPunchInEffect } from './decisions/undo';
 import { getUndoDeadline } from './projection/applyPunches';
-import { EXIT_GRACE_MS, findOpenBreak, sortEntries } from './projection/localEntry';
+import { EXIT_GRACE_MS, findOpenBreak } from './projection/localEntry';
 import { presentEntries } from './projection/presentEntries';
 import type { ClockState, StoredPositionRead } from './state/clockState';
 import {
@@ -36,10 +36,13 @@ export interface ShiftView {
   suggestedSite?: Site;
 }
 
+/** Returns the last two days' entries with the queued punches applied, voided ones included, oldest first. */
+export function selectRecentEntries(state: ClockState, now: number): TimeEntry[] {
+  return presentEntries(listProjectedEntries(state), state.windows, now);
+}
+
 export function selectShift(state: ClockState, now: number): ShiftView {
-  const entries = presentEntries(listProjectedEntries(state), state.windows, now).filter(
-    (entry) => entry.state !== 'voided',
-  );
+  const entries = selectRecentEntries(state, now).filter((entry) => entry.state !== 'voided');
   const shift = findActiveShift(state, now);
   const openEntry = entries.find(({ id }) => id === shift?.entry.id);
   const openBreak = openEntry && findOpenBreak(openEntry);
@@ -144,22 +147,4 @@ export type PositionRead = Omit<StoredPositionRead, 'punchId'> & { isSaved: bool
 
 export function selectPositionLog({ positionLog }: ClockState): PositionRead[] {
   return positionLog.map(({ punchId, ...read }) => ({ ...read, isSaved: punchId !== undefined }));
-}
-
-/**
- * Returns `serverEntries` with the phone's unsent changes to the work dates `from` to `to`, inclusive, oldest first.
- * It replaces whole entries, so a punch that the server already has is not applied twice.
- */
-export function overlayQueuedPunches(
-  state: ClockState,
-  serverEntries: TimeEntry[],
-  { from, to }: { from: string; to: string },
-  now: number,
-): TimeEntry[] {
-  const pendingEntries = presentEntries(listProjectedEntries(state), state.windows, now).filter(
-    ({ syncState, workDate }) => syncState === 'pending' && from <= workDate && workDate <= to,
-  );
-  const isReplaced = ({ id, deviceEventId }: TimeEntry) =>
-    pendingEntries.some((pending) => pending.id === id || (deviceEventId && pending.deviceEventId === deviceEventId));
-  return sortEntries([...serverEntries.filter((entry) => !isReplaced(entry)), ...pendingEntries]);
 }

@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { useShift } from '@/features/clock/hooks';
 import { useEntryDetail } from '@/features/entry/queries';
 import { selectCurrentCopy } from '@/features/hours/entryCopies';
 import { findCachedEntry } from '@/features/hours/queries';
+import { useClockEntries } from '@/features/hours/useClockEntries';
 import { useNow } from '@/lib/time/useNow';
 
 /**
@@ -13,7 +13,7 @@ import { useNow } from '@/lib/time/useNow';
 export function useViewedEntry(id: string) {
   const client = useQueryClient();
   const now = useNow();
-  const localEntry = useShift(now).entries.find((entry) => entry.id === id || entry.deviceEventId === id);
+  const localEntry = useClockEntries(now).find((entry) => entry.id === id || entry.deviceEventId === id);
   const entryId = localEntry?.id ?? id;
   const detailQuery = useEntryDetail(entryId);
   const [detailEntry, listedEntry] = [detailQuery.data?.entry, findCachedEntry(client, entryId)];

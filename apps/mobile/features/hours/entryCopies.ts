@@ -3,7 +3,8 @@
 import type { TimeEntry } from '@arrivo/api-client';
 
 import { MAX_ENTRY_DURATION_MS } from '@/features/clock/projection/applyPunches';
-import { sortEntries } from '@/features/clock/projection/localEntry';
+import { isSameEntry, sortEntries } from '@/features/clock/projection/localEntry';
+import type { ArchivedEntry } from '@/features/clock/state/clockState';
 import { listDates } from '@/lib/time/dates';
 import { toEpochMs } from '@/lib/time/units';
 
@@ -23,10 +24,6 @@ function containsWorkDate({ from, to }: WorkDates, workDate: string): boolean {
   return from <= workDate && workDate <= to;
 }
 
-function isSameEntry(a: TimeEntry, b: TimeEntry): boolean {
-  return a.id === b.id || (a.deviceEventId !== undefined && a.deviceEventId === b.deviceEventId);
-}
-
 /** Returns each work date's entries from the newest list that covers it. */
 export function selectNewestEntries(lists: EntryList[], { from, to }: WorkDates): TimeEntry[] {
   const newestFirst = [...lists].sort((a, b) => b.updatedAt - a.updatedAt);
@@ -36,6 +33,14 @@ export function selectNewestEntries(lists: EntryList[], { from, to }: WorkDates)
   });
   // An entry that moved to another date between two responses is in both.
   return entries.filter((entry) => !entries.some((other) => other.id === entry.id && other.version > entry.version));
+}
+
+/** No sync updates an archived entry, so a later list of its work date decides, also by omitting it. */
+export function removeSupersededEntries(archivedEntries: ArchivedEntry[], lists: EntryList[]): TimeEntry[] {
+  return archivedEntries.filter(
+    ({ workDate, archivedAt }) =>
+      !lists.some((list) => containsWorkDate(list, workDate) && list.updatedAt > archivedAt),
+  );
 }
 
 /** Returns the more current of the server's copy of an entry and the clock's. */

@@ -1,12 +1,12 @@
 import type { DateRange, Hours, TimeEntry } from '@arrivo/api-client';
 import { useQueryClient } from '@tanstack/react-query';
 
-import { useProjectedEntries, useShift } from '@/features/clock/hooks';
 import { useNow } from '@/lib/time/useNow';
 
 import { mergeEntryCopies, selectNewestEntries, type WorkDates } from './entryCopies';
 import { listOwnEntryLists, useEntries, useHours, usePendingCorrections, type HoursQuery } from './queries';
 import { buildTimesheetDays, sumBy, type TimesheetDay } from './timesheetDays';
+import { useClockEntries } from './useClockEntries';
 import { useRangePrefetch } from './useRangePrefetch';
 
 export interface Timesheet {
@@ -24,12 +24,10 @@ export interface TimesheetQuery {
   refetch: () => Promise<unknown>;
 }
 
-/** Returns the member's own entries of `workDates` from the newest saved lists, the clock and its queued punches. */
+/** Returns the member's own entries from the newest saved lists of `workDates`, and the clock's entries of any date. */
 function useOwnEntries(workDates: WorkDates, now: number): TimeEntry[] {
   const serverEntries = selectNewestEntries(listOwnEntryLists(useQueryClient()), workDates);
-  const entries = mergeEntryCopies(serverEntries, useShift(now).entries, now);
-  // The shift omits voided entries, so only the overlay shows a queued undo.
-  return useProjectedEntries(entries, workDates, now);
+  return mergeEntryCopies(serverEntries, useClockEntries(now), now);
 }
 
 /** Joins a range's totals, entries and pending corrections. The member's own timesheet includes queued punches. */

@@ -8,6 +8,7 @@ import { toLocalEntry } from '../projection/presentEntries';
 import type { ClockState, QueuedPunch, StoredFailedPunch } from '../state/clockState';
 import { findServerEntryId, listFailuresOfEntry } from '../state/correctionPrefill';
 import { findActiveShift, findSite, getPunchRules } from '../state/shiftQueries';
+import { archiveOmittedEntries } from './archivedEntries';
 import { dismissOffer } from './offers';
 import { removeCoordinates } from './punches';
 import { suppressClockIn } from './suppression';
@@ -76,12 +77,17 @@ export function storeSchedule(state: ClockState, shiftState: ShiftState, now: nu
 
 /** Also replaces the entries. No queued punch may have been sent, or it would be applied to them a second time. */
 export function storeShiftState(state: ClockState, shiftState: ShiftState, now: number): ClockState {
-  const { openEntry, recentEntries } = shiftState;
+  const { openEntry, recentEntries, serverTime } = shiftState;
   const isOpenEntryListed = !openEntry || recentEntries.some(({ id }) => id === openEntry.id);
   const entries = (isOpenEntryListed ? recentEntries : [openEntry, ...recentEntries]).map((entry) =>
     convertEntry(state, entry, state.entries),
   );
-  return replaceEntries(state, now, { ...storeSchedule(state, shiftState, now), entries, lastSyncAt: now });
+  return replaceEntries(state, now, {
+    ...storeSchedule(state, shiftState, now),
+    entries,
+    archivedEntries: archiveOmittedEntries(state, entries, serverTime, now),
+    lastSyncAt: now,
+  });
 }
 
 /** Completes a change from `previous` to `next` that the server made. */

@@ -32,6 +32,11 @@ export function findEntryByEventId(entries: LocalEntry[], deviceEventId: string 
   );
 }
 
+/** An entry has its `in` punch's id until the server has it, so two copies can differ in `id`. */
+export function isSameEntry(a: TimeEntry, b: TimeEntry): boolean {
+  return a.id === b.id || (a.deviceEventId !== undefined && a.deviceEventId === b.deviceEventId);
+}
+
 /** Returns the last entry that is not voided. `entries` must be ordered by sortEntries. */
 export function findLatestEntry(entries: LocalEntry[]): LocalEntry | undefined {
   return entries.findLast(({ state }) => state !== 'voided');

@@ -1,5 +1,5 @@
 // The one stored value of the clock. Times are epoch milliseconds unless they come from the API.
-import type { Site } from '@arrivo/api-client';
+import type { Site, TimeEntry } from '@arrivo/api-client';
 import { z } from 'zod';
 
 import type { ShiftWindow } from '@/features/geofence/windows';
@@ -67,6 +67,13 @@ const positionReadSchema = z.object({
   punchId: z.string().optional(),
 });
 
+/** The last copy of an entry that the shift state no longer lists, without its clock-in position. */
+export interface ArchivedEntry extends TimeEntry {
+  archivedAt: number;
+}
+
+const REQUIRED_ENTRY_FIELDS = { id: z.string(), start: z.string(), breaks: z.array(z.unknown()) };
+
 /** A copy of server records. Only `requiredFields` are checked, and a bad copy is dropped until the next sync. */
 function createRecordListSchema<Item>(requiredFields: z.ZodRawShape) {
   const itemSchema = z.object(requiredFields);
@@ -91,7 +98,10 @@ export const clockStateSchema = z.object({
   sites: createRecordListSchema<Site>({ id: z.string(), lat: z.number(), lng: z.number(), radiusM: z.number() }),
   windows: createRecordListSchema<ShiftWindow>({ start: z.number(), end: z.number(), shiftStart: z.number() }),
   /** The server's recent entries, which hold no punch of `queue`. */
-  entries: createRecordListSchema<LocalEntry>({ id: z.string(), start: z.string(), breaks: z.array(z.unknown()) }),
+  entries: createRecordListSchema<LocalEntry>(REQUIRED_ENTRY_FIELDS),
+  archivedEntries: createRecordListSchema<ArchivedEntry>({ ...REQUIRED_ENTRY_FIELDS, archivedAt: z.number() }).default(
+    [],
+  ),
   lastSyncAt: z.number().optional(),
 
   /** The last state that the OS reported, by site id. A site without a record is unknown. */
@@ -143,6 +153,7 @@ export function createEmptyState(deviceId: string): ClockState {
     sites: [],
     windows: [],
     entries: [],
+    archivedEntries: [],
     presence: {},
     suppressions: {},
     correctionOffers: [],

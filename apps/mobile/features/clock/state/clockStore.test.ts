@@ -21,6 +21,10 @@ describe('the stored value', () => {
     expect(clockStateSchema.parse(firstFormat)).toMatchObject(firstFormat);
   });
 
+  test('opens in its first format with no archived entries', () => {
+    expect(clockStateSchema.parse(firstFormat).archivedEntries).toEqual([]);
+  });
+
   test('keeps its punches when the copy of the server’s records is damaged', () => {
     const state = clockStateSchema.parse({ ...firstFormat, sites: [null], entries: 'damaged' });
 
