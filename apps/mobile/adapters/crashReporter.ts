@@ -1,17 +1,14 @@
 import { getCrashlytics, recordError, setUserId, type Crashlytics } from '@react-native-firebase/crashlytics';
 
 import type { CrashReporterAdapter } from '@/lib/adapters';
+import { redactError } from '@/lib/redactError';
 
-/** A number with three or more decimals, which could be a coordinate, or an email address. */
-const PERSONAL_DATA_PATTERN = /-?\d{1,3}\.\d{3,}|[\w.+-]+@[\w-]+(\.[\w-]+)+/g;
-
-/** Keeps the name, message and frames, and drops every other property, such as a request or a cause. */
-function redactError(error: unknown): Error {
-  const original = error instanceof Error ? error : new Error(String(error));
-  const redacted = new Error(original.message.replace(PERSONAL_DATA_PATTERN, '[redacted]'));
-  redacted.name = original.name;
-  redacted.stack = original.stack?.replace(PERSONAL_DATA_PATTERN, '[redacted]');
-  return redacted;
+/** React Native declares HermesInternal without its members. */
+interface HermesRuntime {
+  enablePromiseRejectionTracker?(options: {
+    allRejections: boolean;
+    onUnhandled(id: number, error: unknown): void;
+  }): void;
 }
 
 function reportSilently(report: (crashlytics: Crashlytics) => unknown): void {
@@ -22,12 +19,35 @@ function reportSilently(report: (crashlytics: Crashlytics) => unknown): void {
   }
 }
 
-export function createCrashReporter(): CrashReporterAdapter {
-  // The first getCrashlytics call installs the handlers of uncaught errors and unhandled rejections.
+function recordRedactedError(error: unknown): void {
+  reportSilently((crashlytics) => recordError(crashlytics, redactError(error)));
+}
+
+/**
+ * Crashlytics' handler reports an uncaught error and passes it to React Native's, which puts the message in a native
+ * crash. Turning the first off in firebase.json would leave the second, so the error is redacted before both.
+ */
+function redactUncaughtErrors(): void {
+  // The first getCrashlytics call installs the library's handler.
   reportSilently(() => undefined);
+  const handleError = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => handleError(redactError(error), isFatal));
+}
+
+/** Crashlytics tracks only the `promise` package, which React Native does not use under Hermes. */
+function reportUnhandledRejections(): void {
+  (HermesInternal as HermesRuntime | null)?.enablePromiseRejectionTracker?.({
+    allRejections: true,
+    onUnhandled: (_id, error) => recordRedactedError(error),
+  });
+}
+
+export function createCrashReporter(): CrashReporterAdapter {
+  redactUncaughtErrors();
+  reportUnhandledRejections();
   return {
     // Crashlytics clears the id when it is set to an empty string.
     setMemberId: (memberId) => reportSilently((crashlytics) => setUserId(crashlytics, memberId ?? '')),
-    recordError: (error) => reportSilently((crashlytics) => recordError(crashlytics, redactError(error))),
+    recordError: recordRedactedError,
   };
 }

@@ -7,6 +7,7 @@ import type { Adapters } from '@/lib/adapters';
 
 import type { Services } from './createServices';
 import { ForegroundGate } from './ForegroundGate';
+import { RedactingBoundary } from './RedactingBoundary';
 import { ServicesProvider } from './ServicesProvider';
 
 // RootLayout hides the splash screen once the session and the fonts are loaded.
@@ -14,10 +15,12 @@ void preventAutoHideAsync();
 
 export function AppRoot({ adapters, services }: { adapters: Adapters; services: Services }) {
   return (
-    <ForegroundGate appState={adapters.appState}>
-      <ServicesProvider adapters={adapters} services={services}>
-        <ExpoRoot context={require.context('../app')} />
-      </ServicesProvider>
-    </ForegroundGate>
+    <RedactingBoundary>
+      <ForegroundGate appState={adapters.appState}>
+        <ServicesProvider adapters={adapters} services={services}>
+          <ExpoRoot context={require.context('../app')} />
+        </ServicesProvider>
+      </ForegroundGate>
+    </RedactingBoundary>
   );
 }

@@ -6,6 +6,7 @@ import { createStandIns } from '../../../dev/mobile/standins/createStandIns';
 import { FakeDateTimePicker } from '../../../dev/mobile/standins/FakeDateTimePicker';
 import { createServices } from './createServices';
 import { ForegroundGate } from './ForegroundGate';
+import { RedactingBoundary } from './RedactingBoundary';
 import { ServicesProvider } from './ServicesProvider';
 
 function renderInBackground() {
@@ -32,6 +33,14 @@ test('keeps the screens mounted after the first foreground', () => {
   act(() => appState.setForeground(false));
 
   expect(screen.getByText('Today')).toBeTruthy();
+});
+
+test('redacts a render error that no other boundary handles', () => {
+  function FailingView(): never {
+    throw new Error('no region at 40.712776');
+  }
+
+  expect(() => render(<FailingView />, { wrapper: RedactingBoundary })).toThrow('no region at [redacted]');
 });
 
 test('starts offline when the connection was lost before the mount, so that a reconnect refetches', async () => {
