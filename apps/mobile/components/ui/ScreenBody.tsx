@@ -5,6 +5,7 @@ import { Platform, RefreshControl, View } from 'react-native';
 import { useColors } from '@/lib/theme/useTheme';
 
 import { FormScrollView } from './FormScrollView';
+import { UnknownZoneNotice } from './UnknownZoneNotice';
 
 export interface ScreenList<Item> {
   items: readonly Item[];
@@ -64,6 +65,7 @@ export function ScreenBody<Item>({ children, list, onRefresh, top, ...layout }: 
     <>
       {top}
       <View className="gap-3 px-4 pt-4">
+        <UnknownZoneNotice />
         {children}
         {/* Adds the gap above the list only when the children render something. */}
         {list && <View />}

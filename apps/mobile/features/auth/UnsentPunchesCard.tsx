@@ -11,13 +11,15 @@ import type { PunchOwner, QueuedPunch } from '@/features/clock/state/clockState'
 import { useAdapters } from '@/lib/adapters/context';
 import { getText } from '@/lib/i18n';
 import { createFormatter, type Formatter } from '@/lib/time/formatter';
+import { isTimeZoneSupported } from '@/lib/time/zoneNames';
 
 function describePunch({ kind, siteName }: QueuedPunch): string {
   return [getText(`auth.unsent.kinds.${kind}`), siteName].filter(Boolean).join(' · ');
 }
 
 function formatSharedText(punches: QueuedPunch[], owner: PunchOwner, formatter: Formatter): string {
-  const heading = getText('auth.unsent.shareHeading', { name: owner.displayName, timezone: owner.timezone });
+  const timezone = isTimeZoneSupported(owner.timezone) ? owner.timezone : getText('ui.time.phoneZoneNote');
+  const heading = getText('auth.unsent.shareHeading', { name: owner.displayName, timezone });
   const lines = punches.map((punch) => `${formatter.formatDateTime(punch.at, 'withYear')} · ${describePunch(punch)}`);
   return [heading, ...lines].join('\n');
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { isTimeZoneSupported } from '@/lib/time/zonedTime';
+import { isTimeZoneSupported } from '@/lib/time/zoneNames';
 
 import { createSignedInApp, pickDateTime, pressButton, renderApp } from '../../../../dev/mobile/testing/renderApp';
 import TIME_ZONE_NAMES from './timeZoneNames.json';

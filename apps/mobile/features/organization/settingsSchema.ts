@@ -2,7 +2,7 @@ import type { Organization, OrganizationUpdate } from '@arrivo/api-client';
 import { z } from 'zod';
 
 import { getText } from '@/lib/i18n';
-import { isTimeZoneSupported } from '@/lib/time/zonedTime';
+import { isTimeZoneSupported } from '@/lib/time/zoneNames';
 
 export const PAY_PERIOD_KINDS = ['weekly', 'biweekly', 'semimonthly', 'monthly'] as const;
 

@@ -110,7 +110,7 @@ export function ScheduleScreen() {
   const { id: memberId } = useLocalSearchParams<{ id: string }>();
   const query = useSchedule(memberId);
   const overview = useMemberOverview(memberId).data;
-  const zoneNote = useFormatter().getZoneNote(useNow());
+  const zoneNote = useFormatter().getScheduleZoneNote(useNow());
   const { weekStartDay } = useMe().organization;
   const [sheet, setSheet] = useState<OpenSheet>();
   const member = overview?.member;

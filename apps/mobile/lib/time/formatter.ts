@@ -3,6 +3,7 @@ import { getLocaleTag, getText } from '../i18n';
 import { countDaysBetween } from './dates';
 import { SECOND_MS, type Instant } from './units';
 import { getUtcOffsetMs, getWallClock } from './zonedTime';
+import { getZoneCity, isTimeZoneSupported } from './zoneNames';
 
 const DATE_STYLES = {
   /** Thursday, January 14 */
@@ -110,10 +111,16 @@ export function createFormatter(timeZone: string, device: Pick<DeviceAdapter, 't
     return getText('ui.time.dayAndTime', { day: formatUpcomingDay(instant, now), time: formatTime(instant) });
   }
 
-  /** Names the organization's zone when the phone's clock differs from it at `instant`. */
+  /** Names the organization's zone, which a schedule's times of day are in, unless the phone's clock agrees with it. */
+  function getScheduleZoneNote(instant: Instant): string | undefined {
+    const hasSameOffset =
+      isTimeZoneSupported(timeZone) && getUtcOffsetMs(instant, timeZone) === getUtcOffsetMs(instant, device.timeZone);
+    return hasSameOffset ? undefined : getText('ui.time.zoneNote', { city: getZoneCity(timeZone) });
+  }
+
+  /** Names the zone that instants are formatted in, unless it is the organization's and the phone's clock agrees. */
   function getZoneNote(instant: Instant): string | undefined {
-    if (getUtcOffsetMs(instant, timeZone) === getUtcOffsetMs(instant, device.timeZone)) return undefined;
-    return getText('ui.time.zoneNote', { city: timeZone.replace(/.*\//, '').replaceAll('_', ' ') });
+    return isTimeZoneSupported(timeZone) ? getScheduleZoneNote(instant) : getText('ui.time.phoneZoneNote');
   }
 
   return {
@@ -125,6 +132,7 @@ export function createFormatter(timeZone: string, device: Pick<DeviceAdapter, 't
     formatUpcomingDay,
     formatUpcomingTime,
     getDate,
+    getScheduleZoneNote,
     getZoneNote,
   };
 }

@@ -28,6 +28,38 @@ test('still formats a time in a zone that the phone does not know', () => {
   expect(createFormatter('Mars/Olympus_Mons', NEW_YORK_PHONE).formatTime(0)).toMatch(/^\d\d:\d\d$/);
 });
 
+test("does not name the organization's zone for times that are in the phone's", () => {
+  expect(createFormatter('Mars/Olympus_Mons', NEW_YORK_PHONE).getZoneNote(0)).toBe('Phone time');
+});
+
+test("names the organization's zone for a schedule even when the phone does not know it", () => {
+  expect(createFormatter('Mars/Olympus_Mons', NEW_YORK_PHONE).getScheduleZoneNote(0)).toBe('Olympus Mons time');
+});
+
+describe('a zone that the phone knows only under another name', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  function removeZoneFromIntl(missingName: string): void {
+    const { DateTimeFormat } = Intl;
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+      if (options?.timeZone === missingName) throw new RangeError(`invalid time zone ${missingName}`);
+      return new DateTimeFormat(locale, options);
+    });
+  }
+
+  test.each([
+    ['Europe/Kyiv', '15:00'],
+    ['Asia/Calcutta', '17:30'],
+    ['Pacific/Kanton', '01:00'],
+    ['America/Ciudad_Juarez', '06:00'],
+    ['US/Pacific', '05:00'],
+  ])('shows the time in %s', (timeZone, expected) => {
+    removeZoneFromIntl(timeZone);
+
+    expect(createFormatter(timeZone, NEW_YORK_PHONE).formatTime('2027-07-01T12:00Z')).toBe(expected);
+  });
+});
+
 test('names no zone when the offsets agree', () => {
   expect(createFormatter('America/Toronto', NEW_YORK_PHONE).getZoneNote('2027-02-01T12:00Z')).toBeUndefined();
 });

@@ -3,37 +3,13 @@
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 
 import { DAY_MS, toEpochMs, truncateToMinute, type Instant } from './units';
+import { findSupportedName } from './zoneNames';
 
 export interface WallClock {
   /** `YYYY-MM-DD` */
   date: string;
   /** `HH:MM` */
   time: string;
-}
-
-/** Hermes on iOS accepts these zones only under their former names. */
-const FORMER_ZONE_NAMES: Partial<Record<string, string>> = {
-  'America/Nuuk': 'America/Godthab',
-  'Asia/Ho_Chi_Minh': 'Asia/Saigon',
-  'Asia/Kathmandu': 'Asia/Katmandu',
-  'Asia/Kolkata': 'Asia/Calcutta',
-  'Asia/Yangon': 'Asia/Rangoon',
-  'Europe/Kyiv': 'Europe/Kiev',
-};
-
-/** Returns the name under which this phone knows `timeZone`, or undefined when its zone data lacks it. */
-function findSupportedName(timeZone: string): string | undefined {
-  return [timeZone, FORMER_ZONE_NAMES[timeZone] ?? timeZone].find((name) => {
-    try {
-      return Boolean(new Intl.DateTimeFormat('en-US', { timeZone: name }));
-    } catch {
-      return false;
-    }
-  });
-}
-
-export function isTimeZoneSupported(timeZone: string): boolean {
-  return findSupportedName(timeZone) !== undefined;
 }
 
 const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
@@ -43,6 +19,7 @@ function getNumericFormat(timeZone: string): Intl.DateTimeFormat {
     formatsByTimeZone.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
       // An unknown zone falls back to the phone's own, because a throw here would stop all clocking.
+      // UnknownZoneNotice then says so on every screen.
       timeZone: findSupportedName(timeZone),
       year: 'numeric',
       month: '2-digit',

@@ -56,5 +56,8 @@ export const ui = {
     tomorrow: 'tomorrow',
     dayAndTime: '%{day} at %{time}',
     zoneNote: '%{city} time',
+    phoneZoneNote: 'Phone time',
+    unknownZone:
+      'This phone doesn’t know %{city} time, so shifts are shown in the phone’s own time. Update the phone to fix this.',
   },
 };

@@ -62,5 +62,8 @@ export const ui: typeof english = {
     tomorrow: 'mañana',
     dayAndTime: '%{day}, %{time}',
     zoneNote: 'hora de %{city}',
+    phoneZoneNote: 'hora del teléfono',
+    unknownZone:
+      'Este teléfono no conoce la hora de %{city}, así que los turnos se muestran en la hora del teléfono. Actualízalo para corregirlo.',
   },
 };
