@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { isConnectionError } from '@/lib/api/errorMessage';
 import { getText } from '@/lib/i18n';
+import { useIsOnline } from '@/lib/useIsOnline';
 
 import { ErrorState } from './EmptyState';
 import { Notice } from './Notice';
@@ -13,18 +14,19 @@ interface QueryViewProps<Data> {
   children?: (data: Data) => ReactNode;
 }
 
-/** Shows a skeleton, an error with Retry, or content. Cached content stays visible when a refresh fails. */
+/** Shows a skeleton, an error with Retry, or content. Cached content has a notice while offline or after a failed refresh. */
 export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>) {
+  const isOffline = !useIsOnline() || isConnectionError(query.error);
   if (query.data === undefined) {
     return query.error ? <ErrorState error={query.error} onRetry={() => query.refetch()} /> : skeleton;
   }
   return (
     <>
-      {query.error ? (
+      {isOffline || query.error ? (
         <Notice
           tone="warning"
           icon="cloud-offline"
-          message={getText(isConnectionError(query.error) ? 'ui.savedCopy.offline' : 'ui.savedCopy.failed')}
+          message={getText(isOffline ? 'ui.savedCopy.offline' : 'ui.savedCopy.failed')}
         />
       ) : null}
       {children?.(query.data)}

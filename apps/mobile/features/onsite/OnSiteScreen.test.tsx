@@ -133,6 +133,34 @@ test('keeps the list, and stops saying Live, when a refresh fails', async () => 
   expect(screen.getByText('Tom Becker')).toBeOnTheScreen();
 });
 
+test('shows the offline notice as soon as the connection is lost', async () => {
+  const app = await openScreen(createReport([createPresent('Tom Becker')]));
+
+  act(() => app.network.setOnline(false));
+
+  expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
+});
+
+test('removes the offline notice when the connection returns', async () => {
+  const app = await openScreen(createReport([createPresent('Tom Becker')]));
+  act(() => app.network.setOnline(false));
+
+  act(() => app.network.setOnline(true));
+  await flushUpdates();
+
+  expect(screen.queryByText(/You’re offline/)).toBeNull();
+});
+
+test('says that the times are the phone’s when it does not know the organization’s zone', async () => {
+  const app = await createSignedInApp({ role: 'manager' });
+  app.server.organization = { ...app.server.organization, timezone: 'Mars/Olympus_Mons' };
+  app.server.route('get', '/onsite', () => createReport([createPresent('Tom Becker')]));
+
+  await renderApp(app, '/onsite');
+
+  expect(await screen.findByText(/This phone doesn’t know Olympus Mons time/)).toBeOnTheScreen();
+});
+
 test('loads after a retry', async () => {
   const app = await createSignedInApp({ role: 'manager' });
   app.server.route('get', '/onsite', () => createReport([createPresent('Tom Becker')]));

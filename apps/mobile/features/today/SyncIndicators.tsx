@@ -1,16 +1,13 @@
-import { useSyncExternalStore } from 'react';
-
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { PromptCard } from '@/components/ui/PromptCard';
 import { useClockService, useSyncStatus } from '@/features/clock/hooks';
-import { useAdapters } from '@/lib/adapters/context';
 import { getText } from '@/lib/i18n';
+import { useIsOnline } from '@/lib/useIsOnline';
 
 /** A punch that is on its way is not waiting, so an online tap shows no warning. */
 function useWaitingPunches() {
-  const { network } = useAdapters();
-  const isOnline = useSyncExternalStore(network.subscribe, network.isOnline);
+  const isOnline = useIsOnline();
   const { queuedCount, hasLastSyncFailed } = useSyncStatus();
   return { isOnline, count: !isOnline || hasLastSyncFailed ? queuedCount : 0 };
 }
