@@ -59,6 +59,11 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await flushUpdates();
 }
 
+export async function selectOption(name: RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+  await flushUpdates();
+}
+
 /** Sets the DateTimeField with that label to `YYYY-MM-DD` or `HH:MM`. */
 export async function pickDateTime(label: string, value: string): Promise<void> {
   await pressButton(new RegExp(`^${label}:`));
