@@ -1,5 +1,6 @@
 import type { ImportColumn, ImportRow } from '@arrivo/api-client';
 
+import { MAX_RADIUS_M, MIN_RADIUS_M } from '@/features/site/siteSchema';
 import { getErrorMessage, isApiError } from '@/lib/api/errorMessage';
 import { getText } from '@/lib/i18n';
 
@@ -20,7 +21,7 @@ const FILE_ERROR_CODES = [
 const RANGES: Partial<Record<ImportColumn, { min: number; max: number }>> = {
   latitude: { min: -90, max: 90 },
   longitude: { min: -180, max: 180 },
-  radius: { min: 50, max: 500 },
+  radius: { min: MIN_RADIUS_M, max: MAX_RADIUS_M },
 };
 
 export function formatColumns(columns: ImportColumn[]): string {
