@@ -44,6 +44,7 @@ defineScreen('onsite-offline', async ({ phone, company }) => {
   await expect(phone.getText(/^Live/)).toBeVisible();
   await phone.control('setOnline', false);
   await expect(phone.getText(/^Updated/)).toBeVisible();
+  await expect(phone.getText(/^You’re offline/)).toBeVisible();
 });
 
 defineScreen('onsite-long-names', async ({ phone, company }) => {

@@ -108,3 +108,18 @@ defineScreen('today-first-load-failed', async ({ phone }) => {
   await phone.signIn('maya');
   await expect(phone.getText(/^Connect to the internet once/)).toBeVisible();
 });
+
+defineScreen('today-unknown-zone', async ({ phone, company }) => {
+  const timezone = 'America/Lima';
+  await (await company.connectAs('dana')).patch('/organization', { body: { timezone } });
+  await phone.page.addInitScript((missingName) => {
+    Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
+      construct(target, [locale, options]) {
+        if (options?.timeZone === missingName) throw new RangeError(`invalid time zone ${missingName}`);
+        return new target(locale, options);
+      },
+    });
+  }, timezone);
+  await phone.signIn('maya');
+  await expect(phone.getText(/^This phone doesn’t know Lima time/)).toBeVisible();
+});
