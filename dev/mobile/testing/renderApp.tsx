@@ -59,7 +59,7 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await flushUpdates();
 }
 
-export async function selectOption(name: RegExp): Promise<void> {
+export async function selectOption(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('radio', { name }));
   await flushUpdates();
 }

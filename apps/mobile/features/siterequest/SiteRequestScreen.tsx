@@ -3,31 +3,18 @@ import type { SiteRequestInput } from '@arrivo/api-client';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FormError } from '@/components/ui/FormFields';
-import { showSnackbar } from '@/components/ui/snackbar';
-import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useRequestSubmit } from '@/features/request/useRequestSubmit';
 import { SiteFormFields } from '@/features/site/SiteFormFields';
 import { SiteMapField } from '@/features/site/SiteMapField';
 import { SITE_FIELD_NAMES, useSiteForm } from '@/features/site/siteSchema';
 import { useApiMutation } from '@/lib/api/useApiMutation';
-import { showSubmitError } from '@/lib/form/showSubmitError';
-import { useSubmissionId } from '@/lib/form/useSubmissionId';
 import { getText } from '@/lib/i18n';
 
 export function SiteRequestScreen() {
   const form = useSiteForm();
-  const getSubmissionId = useSubmissionId();
-  const leaveForm = useDiscardGuard(form.formState.isDirty);
   const creation = useApiMutation(['requests'], (api, body: SiteRequestInput) => api.post('/site-requests', { body }));
 
-  const submitForm = form.handleSubmit(async (values) => {
-    try {
-      await creation.mutateAsync({ ...values, id: getSubmissionId(values) });
-      showSnackbar(getText('requests.sent'));
-      leaveForm();
-    } catch (error) {
-      showSubmitError(form, error, {}, SITE_FIELD_NAMES);
-    }
-  });
+  const submitForm = useRequestSubmit(form, { createRequest: creation.mutateAsync, fieldNames: SITE_FIELD_NAMES });
 
   return (
     <DetailScreen

@@ -11,10 +11,7 @@ import { EqualColumns } from '@/components/ui/EqualColumns';
 import { Field } from '@/components/ui/Field';
 import { FormError, FormTextField } from '@/components/ui/FormFields';
 import { Notice } from '@/components/ui/Notice';
-import { showSnackbar } from '@/components/ui/snackbar';
-import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
-import { showSubmitError } from '@/lib/form/showSubmitError';
-import { useSubmissionId } from '@/lib/form/useSubmissionId';
+import { useRequestSubmit } from '@/features/request/useRequestSubmit';
 import { getText } from '@/lib/i18n';
 
 import { useCreateTimeOff } from './queries';
@@ -53,8 +50,6 @@ export function TimeOffScreen() {
   const start = useController({ control, name: 'startDate', rules: { deps: 'endDate' } });
   const end = useController({ control, name: 'endDate', rules: { deps: 'startDate' } });
   const dates = { startDate: start.field.value, endDate: end.field.value };
-  const getSubmissionId = useSubmissionId();
-  const leaveForm = useDiscardGuard(form.formState.isDirty);
   const creation = useCreateTimeOff();
 
   /** Most time off is one day, so the last day follows the first until the member moves it. */
@@ -63,14 +58,9 @@ export function TimeOffScreen() {
     start.field.onChange(startDate);
   }
 
-  const submitForm = form.handleSubmit(async (values) => {
-    try {
-      await creation.mutateAsync({ ...values, id: getSubmissionId(values) });
-      showSnackbar(getText('requests.sent'));
-      leaveForm();
-    } catch (error) {
-      showSubmitError(form, error, { time_off_overlap: 'timeOff.errors.overlap' });
-    }
+  const submitForm = useRequestSubmit(form, {
+    createRequest: creation.mutateAsync,
+    errorTexts: { time_off_overlap: 'timeOff.errors.overlap' },
   });
 
   return (
