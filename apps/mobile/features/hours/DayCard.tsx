@@ -12,6 +12,7 @@ import { formatEntryTimes, isEntryRunning, type TimeSpan } from '@/features/entr
 import { openEntry } from '@/features/entry/navigation';
 import { TIME_OFF_ICONS } from '@/features/timeoff/timeOff';
 import { getText } from '@/lib/i18n';
+import { useIsLargeText } from '@/lib/theme/useTheme';
 import { useFormatter } from '@/lib/time/context';
 import { formatDate, formatDuration } from '@/lib/time/formatter';
 
@@ -70,9 +71,10 @@ function DayHeading({ day }: { day: TimesheetDay }) {
 }
 
 function SummaryLine({ lines, badge }: { lines: string[]; badge: BadgeProps }) {
+  const isLargeText = useIsLargeText();
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
-      <Text variant="secondary" className="grow basis-32">
+      <Text variant="secondary" className={isLargeText ? 'w-full' : 'grow basis-32'}>
         {lines.join('\n')}
       </Text>
       <Badge {...badge} />
@@ -113,6 +115,7 @@ function MissingShiftLines({ requests }: { requests: CorrectionRequest[] }) {
 }
 
 function DayWithoutEntries({ day, onAddShift, onOpenRequests }: Omit<DayCardProps, 'span'>) {
+  const isLargeText = useIsLargeText();
   const date = formatDate(day.date);
   if (day.missingShifts.length > 0) {
     return (
@@ -125,7 +128,7 @@ function DayWithoutEntries({ day, onAddShift, onOpenRequests }: Omit<DayCardProp
   return (
     <Card>
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-        <View className="grow basis-32">
+        <View className={isLargeText ? 'w-full' : 'grow basis-32'}>
           <Text weight="semibold">{date}</Text>
           {!day.timeOffType && (
             <Text variant="secondary">
