@@ -13,6 +13,9 @@ SELECT EXISTS (SELECT FROM members WHERE org_id = @org_id AND id <> @id AND role
 UPDATE members SET last_sync_at = @now::timestamptz
 WHERE id = @id AND (last_sync_at IS NULL OR last_sync_at < sqlc.arg(now)::timestamptz - interval '1 minute');
 
+-- name: RecordMemberSyncs :exec
+UPDATE members SET last_sync_at = @now::timestamptz WHERE id = ANY(@ids::uuid[]);
+
 -- name: LockMembers :many
 SELECT * FROM members WHERE id = ANY(@ids::uuid[]) AND org_id = @org_id ORDER BY id FOR NO KEY UPDATE;
 

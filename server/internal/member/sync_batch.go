@@ -9,9 +9,12 @@ import (
 	"arrivo/internal/db"
 )
 
-// QueueSync adds RecordSync's write to batch, unless it would change nothing because lastSyncAt is within a minute of now.
-func QueueSync(batch *pgx.Batch, memberID uuid.UUID, lastSyncAt *time.Time, now time.Time) {
-	if lastSyncAt == nil || now.Sub(*lastSyncAt) > time.Minute {
-		batch.Queue(db.RecordMemberSync, now, memberID)
-	}
+// IsSyncDue reports whether RecordSync would write for a member whose last sync was at lastSyncAt.
+func IsSyncDue(lastSyncAt *time.Time, now time.Time) bool {
+	return lastSyncAt == nil || now.Sub(*lastSyncAt) > time.Minute
+}
+
+// QueueSyncs adds to batch one statement that records a sync at now for the locked members of memberIDs.
+func QueueSyncs(batch *pgx.Batch, memberIDs []uuid.UUID, now time.Time) {
+	batch.Queue(db.RecordMemberSyncs, now, memberIDs)
 }

@@ -18,9 +18,7 @@ import (
 // it writes. confirmedMemberIDs are the members with a confirmed period that may hold one of their changed work dates.
 func storeDecisions(ctx context.Context, tx pgx.Tx, group []decidedBatch) (confirmedMemberIDs []uuid.UUID, err error) {
 	writes, workedMinutesByID := &pgx.Batch{}, map[uuid.UUID]int{}
-	for _, decided := range group {
-		member.QueueSync(writes, decided.memberID, decided.rows.member.LastSyncAt, decided.now)
-	}
+	queueSyncWrite(writes, group)
 	queuePunchWrites(writes, group)
 	queueEntryWrites(writes, group, workedMinutesByID)
 	queueConfirmationRead(writes, group, &confirmedMemberIDs)
@@ -33,6 +31,19 @@ func storeDecisions(ctx context.Context, tx pgx.Tx, group []decidedBatch) (confi
 		}
 	}
 	return confirmedMemberIDs, nil
+}
+
+// queueSyncWrite records the arrival time of the group's first batch for all of its members.
+func queueSyncWrite(writes *pgx.Batch, group []decidedBatch) {
+	var memberIDs []uuid.UUID
+	for _, decided := range group {
+		if member.IsSyncDue(decided.rows.member.LastSyncAt, decided.now) {
+			memberIDs = append(memberIDs, decided.memberID)
+		}
+	}
+	if len(memberIDs) > 0 {
+		member.QueueSyncs(writes, memberIDs, group[0].now)
+	}
 }
 
 func queuePunchWrites(writes *pgx.Batch, group []decidedBatch) {
