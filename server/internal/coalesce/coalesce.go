@@ -7,7 +7,7 @@ import (
 	"time"
 )
 
-// maxWait bounds the delay that slow groups cause, as on a connection whose peer has vanished.
+// maxWait bounds the delay that slow groups cause, as on a half-open database connection.
 const maxWait = 100 * time.Millisecond
 
 var errPanicked = errors.New("the group's run function panicked")
@@ -50,19 +50,19 @@ func NewQueue[Input, Output any](config Config[Input, Output]) *Queue[Input, Out
 // Submit returns the output for input, or the error of its group. The group starts after the call, so it reads no older state.
 // ctx cancels only the wait for a group.
 func (q *Queue[Input, Output]) Submit(ctx context.Context, input Input) (Output, error) {
-	own := &call[Input, Output]{input: input, err: errPanicked, done: make(chan struct{})}
+	current := &call[Input, Output]{input: input, err: errPanicked, done: make(chan struct{})}
 	select {
 	case q.semaphore <- struct{}{}:
 		defer func() { <-q.semaphore }()
-		q.runGroup(q.collectGroup(own))
+		q.runGroup(q.collectGroup(current))
 	case <-time.After(maxWait):
-		q.runGroup(q.collectGroup(own))
-	case q.waitingCalls <- own:
-		<-own.done
+		q.runGroup(q.collectGroup(current))
+	case q.waitingCalls <- current:
+		<-current.done
 	case <-ctx.Done():
-		own.err = ctx.Err()
+		current.err = ctx.Err()
 	}
-	return own.output, own.err
+	return current.output, current.err
 }
 
 func (q *Queue[Input, Output]) collectGroup(first *call[Input, Output]) []*call[Input, Output] {

@@ -28,7 +28,7 @@ func TestRetriesAndBatchBoundariesNeverChangeEntries(t *testing.T) {
 		oneBatchDevice.sendPunches(punches...)
 		sendInRandomBatches(splitDevice, punches, random)
 
-		require.Equal(t, listWithoutIDs(oneBatchDevice), listWithoutIDs(splitDevice), "seed %d", seed)
+		require.Equal(t, removeIDs(oneBatchDevice.listEntries()), removeIDs(splitDevice.listEntries()), "seed %d", seed)
 	}
 }
 
@@ -44,9 +44,8 @@ func sendInRandomBatches(device *testDevice, punches []api.Punch, random *rand.R
 	}
 }
 
-// listWithoutIDs returns the entries in the order of their `in` punches, without the ids that differ between members.
-func listWithoutIDs(device *testDevice) []api.TimeEntry {
-	entries := device.listEntries()
+// removeIDs returns entries in the order of their `in` punches, without the ids that differ between members.
+func removeIDs(entries []api.TimeEntry) []api.TimeEntry {
 	for index := range entries {
 		entry := &entries[index]
 		entry.ID, entry.MemberID = uuid.Nil, uuid.Nil

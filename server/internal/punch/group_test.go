@@ -49,7 +49,7 @@ func TestGroupingNeverChangesEntries(t *testing.T) {
 	first := newTestDevice(t)
 	second := createDevice(t, first.server.CreateOrganization("Other Company"))
 	first.server.Exec(`UPDATE organizations SET timezone = 'Asia/Tokyo', max_paid_break_minutes = 20 WHERE id = $1`, second.server.Org.ID)
-	var groupedDevices, aloneDevices []*testDevice
+	var groupedDevices, ungroupedDevices []*testDevice
 	var punchesByMember [][]api.Punch
 	for index := range memberCount {
 		fixture := []*testDevice{first, second}[index%2]
@@ -57,7 +57,7 @@ func TestGroupingNeverChangesEntries(t *testing.T) {
 		siteIDs := []uuid.UUID{fixture.depot.ID, fixture.server.CreateSite("Yard").ID}
 		punchesByMember = append(punchesByMember, punch.DecodePunches(data, first.parseTime("2027-01-25 08:00"), siteIDs))
 		groupedDevices = append(groupedDevices, fixture.createVariant(index))
-		aloneDevices = append(aloneDevices, fixture.createVariant(index))
+		ungroupedDevices = append(ungroupedDevices, fixture.createVariant(index))
 	}
 
 	for start := 0; start < punchCount; start += batchSize {
@@ -65,14 +65,15 @@ func TestGroupingNeverChangesEntries(t *testing.T) {
 		for index, device := range groupedDevices {
 			submissions = append(submissions, device.newSubmission(punchesByMember[index][start:start+batchSize]...))
 		}
-		for index, response := range commitGroup(t, first.server, submissions...) {
-			require.Subset(t, groupedDevices[index].listEntries(), response.Entries)
+		for index, actual := range commitGroup(t, first.server, submissions...) {
+			expected := ungroupedDevices[index].sendPunches(submissions[index].Body.Punches...)
+			require.Equal(t, formatResults(expected), formatResults(*actual), "member %d, punch %d", index, start)
+			require.Equal(t, removeIDs(expected.Entries), removeIDs(actual.Entries), "member %d, punch %d", index, start)
 		}
 	}
 
-	for index, device := range aloneDevices {
-		device.sendPunches(punchesByMember[index]...)
-		require.Equal(t, listWithoutIDs(device), listWithoutIDs(groupedDevices[index]), "member %d", index)
+	for index, device := range ungroupedDevices {
+		require.Equal(t, removeIDs(device.listEntries()), removeIDs(groupedDevices[index].listEntries()), "member %d", index)
 	}
 }
 
@@ -89,10 +90,10 @@ func (d *testDevice) createVariant(index int) *testDevice {
 func TestGroupRejectsSiteOfAnotherOrganization(t *testing.T) {
 	t.Parallel()
 	owner := newTestDevice(t)
-	outsider := createDevice(t, owner.server.CreateOrganization("Other Company"))
+	otherOrganizationDevice := createDevice(t, owner.server.CreateOrganization("Other Company"))
 	in := owner.newIn(manual, "08:00")
 
-	responses := commitGroup(t, owner.server, owner.newSubmission(in), outsider.newSubmission(in))
+	responses := commitGroup(t, owner.server, owner.newSubmission(in), otherOrganizationDevice.newSubmission(in))
 
 	assert.Equal(t, []string{"applied"}, formatResults(*responses[0]))
 	assert.Equal(t, []string{"rejected unknown_site"}, formatResults(*responses[1]))
@@ -154,7 +155,7 @@ func TestBatchOfLockedMemberAppliesAfterTheLockIsReleased(t *testing.T) {
 	assert.Equal(t, []string{"applied"}, formatResults(servertest.RequireJSON[api.PunchBatchResult](t, <-responses)))
 }
 
-func TestBatchOfFailedGroupAppliesAlone(t *testing.T) {
+func TestBatchOfFailedGroupAppliesSeparately(t *testing.T) {
 	t.Parallel()
 	device := newTestDevice(t)
 	device.server.Exec(`CREATE SEQUENCE attempt_number`)

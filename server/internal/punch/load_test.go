@@ -5,6 +5,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"arrivo/internal/servertest"
 )
 
 func TestPunchFindsTargetEntryThatIsDaysOlder(t *testing.T) {
@@ -42,4 +44,25 @@ func TestEntryIDHoldsTimeOfClockIn(t *testing.T) {
 	require.Len(t, response.Entries, 1)
 	seconds, _ := response.Entries[0].ID.Time().UnixTime()
 	assert.Equal(t, in.At.Unix(), seconds)
+}
+
+func TestPlansForSmallTablesUseIndexes(t *testing.T) {
+	t.Parallel()
+	device := newTestDevice(t)
+	device.sendShift(geofence, "08:00", "09:00")
+	device.server.Exec(`ANALYZE`)
+	expectedScanCount := countSequentialScans(device.server, 2)
+
+	device.sendShift(geofence, "10:00", "11:00")
+
+	assert.Equal(t, expectedScanCount, countSequentialScans(device.server, 4))
+}
+
+// countSequentialScans waits until the statistics cover punchCount punches. A backend reports its own when it exits.
+func countSequentialScans(server *servertest.Server, punchCount int) int {
+	server.Pool.Reset()
+	server.WaitUntil(func() bool {
+		return server.QueryInt(`SELECT n_tup_ins FROM pg_stat_user_tables WHERE relname = 'punch_events'`) == punchCount
+	})
+	return server.QueryInt(`SELECT sum(seq_scan)::integer FROM pg_stat_user_tables WHERE relname IN ('punch_events', 'time_entries')`)
 }

@@ -1,6 +1,6 @@
 -- These statements serve a group of batches. Their array parameters are the columns of one table of keys, and LATERAL with
--- LIMIT or OFFSET makes one index lookup for each key. With a join or `= ANY`, a plan that was made while the table was
--- nearly empty reads all of its rows until the next ANALYZE.
+-- LIMIT or OFFSET makes one lookup for each key. With a join, a plan that was made while the table was nearly empty reads
+-- all of its rows until the next ANALYZE.
 
 -- name: LockPunchingMembers :many
 -- Skips the members that another transaction has locked, so that a group neither waits for one of them nor deadlocks.
@@ -20,6 +20,7 @@ FROM (SELECT unnest(@member_ids::uuid[]) AS member_id, unnest(@device_event_ids:
 ) AS punch;
 
 -- name: ListSitesOfPunches :many
+-- A group spans organizations, so the caller compares org_id.
 SELECT id, org_id, name, lat, lng, radius_m FROM sites WHERE id = ANY(@ids::uuid[]);
 
 -- name: ListEntriesForPunches :many

@@ -20,7 +20,7 @@ const (
 	renewalInterval    = 24 * time.Hour
 	readConcurrency    = 1
 	maxSessionsPerRead = 256
-	readTimeout        = 10 * time.Second
+	readTimeout        = 5 * time.Second
 )
 
 // Authenticator checks tokens. It caches nothing: concurrent requests share a query that starts after they arrived.

@@ -4,10 +4,12 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"arrivo/internal/api"
 	"arrivo/internal/servertest"
+	"arrivo/internal/session"
 )
 
 func TestConcurrentRequestsGetTheirOwnSession(t *testing.T) {
@@ -26,4 +28,18 @@ func TestConcurrentRequestsGetTheirOwnSession(t *testing.T) {
 			require.Equal(t, sender.ID, servertest.RequireJSON[api.Me](t, response).Member.ID)
 		}
 	}
+}
+
+func TestGroupedReadReturnsEachSessionAtItsIndex(t *testing.T) {
+	t.Parallel()
+	s := servertest.New(t)
+	staff, manager := s.CreateStaff(), s.CreateManager()
+	staffSessionID, managerSessionID := listSessions(t, staff.Client)[0].ID, listSessions(t, manager.Client)[0].ID
+
+	rows, err := session.ReadSessions(session.NewAuthenticator(s.Env), t.Context(),
+		[]uuid.UUID{uuid.New(), managerSessionID, staffSessionID, managerSessionID})
+
+	require.NoError(t, err)
+	require.Nil(t, rows[0])
+	require.Equal(t, []uuid.UUID{manager.ID, staff.ID, manager.ID}, []uuid.UUID{rows[1].MemberID, rows[2].MemberID, rows[3].MemberID})
 }

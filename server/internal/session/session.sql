@@ -4,14 +4,13 @@ VALUES (@id, @member_id, @device_id, @device_name, @now, @now, @expires_at);
 
 -- name: ListSessionActors :many
 -- The subquery hides the length of ids from the planner, which would otherwise plan this again on every call.
-SELECT (requested.position - 1)::integer AS request_index, actor.*
-FROM unnest((SELECT @ids::uuid[])) WITH ORDINALITY AS requested (id, position), LATERAL (
-    SELECT sessions.member_id, members.org_id, members.role, members.is_admin, sessions.renewed_at, sessions.expires_at
-    FROM sessions
-    JOIN members ON members.id = sessions.member_id
-    WHERE sessions.id = requested.id AND members.status = 'active'
-    LIMIT 1
-) AS actor;
+-- LATERAL with LIMIT makes one lookup for each id, where a join may read a whole table that has no statistics yet.
+SELECT (requested.position - 1)::integer AS request_index, session.member_id, session.renewed_at, session.expires_at,
+    member.org_id, member.role, member.is_admin
+FROM unnest((SELECT @ids::uuid[])) WITH ORDINALITY AS requested (id, position),
+    LATERAL (SELECT member_id, renewed_at, expires_at FROM sessions WHERE sessions.id = requested.id LIMIT 1) AS session,
+    LATERAL (SELECT org_id, role, is_admin, status FROM members WHERE members.id = session.member_id LIMIT 1) AS member
+WHERE member.status = 'active';
 
 -- name: RenewSession :exec
 UPDATE sessions SET renewed_at = @now, expires_at = @expires_at WHERE id = @id;

@@ -20,7 +20,7 @@ func QueuePunchWrites(batch *pgx.Batch, entries []db.TimeEntry, workedMinutesByI
 			return nil
 		})
 		if err == nil && result.RowsAffected() != int64(len(entries)) {
-			return fmt.Errorf("an entry id is taken: expected to write %d entries, wrote %d", len(entries), result.RowsAffected())
+			return fmt.Errorf("an entry id already exists: expected to write %d entries, wrote %d", len(entries), result.RowsAffected())
 		}
 		return err
 	})

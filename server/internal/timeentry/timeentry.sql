@@ -36,6 +36,6 @@ SET state = excluded.state, end_at = excluded.end_at, closing_event_id = exclude
     clock_in_lat = CASE WHEN excluded.state <> 'voided' THEN time_entries.clock_in_lat END,
     clock_in_lng = CASE WHEN excluded.state <> 'voided' THEN time_entries.clock_in_lng END,
     clock_in_accuracy_m = CASE WHEN excluded.state <> 'voided' THEN time_entries.clock_in_accuracy_m END
--- A manager chooses the id of an added entry, so a new entry's id may be taken.
+-- A manager chooses the id of an added entry, so a new entry's id may already exist.
 WHERE time_entries.member_id = excluded.member_id AND time_entries.device_event_id IS NOT DISTINCT FROM excluded.device_event_id
 RETURNING id, worked_minutes;

@@ -1,0 +1,4 @@
+package session
+
+// ReadSessions runs one group of session reads, which requests cannot arrange deterministically.
+var ReadSessions = (*Authenticator).readSessions
