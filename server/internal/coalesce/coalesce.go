@@ -4,6 +4,7 @@ package coalesce
 import (
 	"context"
 	"errors"
+	"runtime"
 	"time"
 )
 
@@ -66,6 +67,8 @@ func (q *Queue[Input, Output]) Submit(ctx context.Context, input Input) (Output,
 }
 
 func (q *Queue[Input, Output]) collectGroup(first *call[Input, Output]) []*call[Input, Output] {
+	// Yielding lets the requests that are ready to run reach the queue, which makes groups larger. An idle process loses no time.
+	runtime.Gosched()
 	group := []*call[Input, Output]{first}
 	for len(group) < q.config.MaxGroupSize {
 		select {
