@@ -1,7 +1,16 @@
 import type { Member, TimeEntry } from '@arrivo/api-client';
 
 import { addHoursRoutes } from '../standins/server/hoursRoutes';
+import { createTestEntry } from '../standins/server/records';
 import { createSignedInApp } from './renderApp';
+
+export const FRIDAY_ENTRY = createTestEntry({
+  id: 'friday',
+  start: '2027-01-29T13:00:00Z',
+  end: '2027-01-29T20:00:00Z',
+  workDate: '2027-01-29',
+  workedMinutes: 420,
+});
 
 /** Returns a signed-in app at 18:00 on Monday 2027-02-01, whose server holds `entries`. */
 export async function createHoursApp(entries: TimeEntry[] = [], memberOverrides: Partial<Member> = {}) {
