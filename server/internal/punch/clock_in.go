@@ -69,7 +69,7 @@ func (d *decider) finalizePendingExits(minute time.Time) {
 	for _, entry := range d.entries {
 		if timeentry.HasPendingExit(*entry, d.now) && !entry.StartAt.After(minute) {
 			entry.ProvisionalUntil = nil
-			d.recordUpdate(entry)
+			d.recordWrite(entry)
 		}
 	}
 }

@@ -145,7 +145,7 @@ func (d *decider) findTargetEntry(punch *db.PunchEvent) (entry *db.TimeEntry, ta
 func (d *decider) commitChange(entry *db.TimeEntry, punch *db.PunchEvent) outcome {
 	entry.Version++
 	d.addDeviceFlags(entry, punch)
-	d.recordUpdate(entry)
+	d.recordWrite(entry)
 	return acceptPunch(entry)
 }
 
@@ -158,16 +158,16 @@ func (d *decider) markConflict(entry *db.TimeEntry, punch *db.PunchEvent, code s
 	case kindOut:
 		entry.ConflictEndAt = new(getMinute(punch))
 	}
-	d.recordUpdate(entry)
+	d.recordWrite(entry)
 	return outcome{status: statusConflict, code: code, entry: entry}
 }
 
 func (d *decider) recordInsert(entry *db.TimeEntry) {
 	d.entries = append(d.entries, entry)
-	d.recordUpdate(entry)
+	d.recordWrite(entry)
 }
 
-func (d *decider) recordUpdate(entry *db.TimeEntry) {
+func (d *decider) recordWrite(entry *db.TimeEntry) {
 	d.entryWrites = append(d.entryWrites, cloneEntry(*entry))
 }
 

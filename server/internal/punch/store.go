@@ -33,7 +33,7 @@ func storeDecisions(ctx context.Context, tx pgx.Tx, group []decidedBatch) (confi
 	return confirmedMemberIDs, nil
 }
 
-// queueSyncWrite records the arrival time of the group's first batch for all of its members.
+// queueSyncWrite records the arrival time of the group's first batch for each member whose sync is due.
 func queueSyncWrite(writes *pgx.Batch, group []decidedBatch) {
 	var memberIDs []uuid.UUID
 	for _, decided := range group {
